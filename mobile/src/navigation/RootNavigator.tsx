@@ -1,0 +1,59 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { TYPE } from '../constants/theme';
+import { useSession } from '../contexts/SessionContext';
+import { useColors, useScheme } from '../hooks/useTheme';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { linking } from './linking';
+import { orderRoutes } from './orderRoutes';
+import { reviewRoutes } from './reviewRoutes';
+import { sellingRoutes } from './sellingRoutes';
+import { Stack } from './Stack';
+import { Tabs } from './Tabs';
+
+const APP_NAME = 'Vintage Parts';
+
+export function RootNavigator() {
+    const { user } = useSession();
+    const colors = useColors();
+    const dark = useScheme() === 'dark';
+    const theme = useMemo(() => {
+        const { brand: primary, background, surface: card, text, border, danger: notification } = colors;
+        return { ...DefaultTheme, dark, colors: { primary, background, card, text, border, notification } };
+    }, [colors, dark]);
+
+    return (
+        <NavigationContainer
+            theme={theme}
+            linking={linking}
+            documentTitle={{ formatter: (options) => (options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME) }}
+        >
+            <Stack.Navigator
+                // A link opened while signed out is followed after signing in.
+                UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+                screenOptions={{
+                    headerStyle: { backgroundColor: colors.header },
+                    headerTintColor: colors.onBrand,
+                    headerTitleStyle: { fontSize: TYPE.heading.fontSize, fontWeight: TYPE.heading.fontWeight },
+                    headerShadowVisible: false,
+                    headerBackButtonDisplayMode: 'minimal'
+                }}
+            >
+                {user ? (
+                    <Stack.Group navigationKey={user.id}>
+                        <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false, title: 'Home' }} />
+                        {orderRoutes}
+                        {sellingRoutes}
+                        {user.is_reviewer && reviewRoutes}
+                    </Stack.Group>
+                ) : (
+                    <Stack.Screen
+                        name="SignIn"
+                        component={SignInScreen}
+                        options={{ headerShown: false, title: 'Sign in' }}
+                    />
+                )}
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+}

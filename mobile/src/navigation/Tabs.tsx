@@ -1,0 +1,60 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/kit';
+import { SPACE, TYPE } from '../constants/theme';
+import { useUser } from '../contexts/SessionContext';
+import { useColors } from '../hooks/useTheme';
+import { OrdersScreen } from '../screens/orders/OrdersScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { ReviewScreen } from '../screens/review/ReviewScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
+import { MyListingsScreen } from '../screens/selling/MyListingsScreen';
+import { useOrderStartup } from './orderRoutes';
+import type { TabParams } from './types';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const BAR_HEIGHT = 58;
+
+type TabIcon = 'search' | 'cube' | 'pricetags' | 'shield-checkmark' | 'person';
+
+const tab = (title: string, icon: TabIcon): BottomTabNavigationOptions => ({
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => <Icon name={focused ? icon : `${icon}-outline`} color={focused ? 'brand' : 'muted'} />
+});
+
+export function Tabs() {
+    const colors = useColors();
+    const { is_reviewer } = useUser();
+    const { bottom } = useSafeAreaInsets();
+    useOrderStartup();
+    return (
+        <Tab.Navigator
+            screenOptions={{
+                headerStyle: { backgroundColor: colors.header },
+                headerTintColor: colors.onBrand,
+                headerTitleStyle: TYPE.title,
+                headerTitleAlign: 'left',
+                headerShadowVisible: false,
+                headerRightContainerStyle: { paddingRight: SPACE.sm },
+                tabBarActiveTintColor: colors.brand,
+                tabBarInactiveTintColor: colors.muted,
+                tabBarStyle: { height: BAR_HEIGHT + bottom },
+                tabBarLabelStyle: { ...TYPE.caption, fontSize: 11, marginHorizontal: -SPACE.xs }
+            }}
+        >
+            <Tab.Screen
+                name="Search"
+                component={SearchScreen}
+                options={{ ...tab('Search', 'search'), headerShown: false }}
+            />
+            <Tab.Screen name="Orders" component={OrdersScreen} options={tab('Orders', 'cube')} />
+            <Tab.Screen name="MyListings" component={MyListingsScreen} options={tab('My listings', 'pricetags')} />
+            {is_reviewer && (
+                <Tab.Screen name="Review" component={ReviewScreen} options={tab('Review', 'shield-checkmark')} />
+            )}
+            <Tab.Screen name="Profile" component={ProfileScreen} options={tab('Profile', 'person')} />
+        </Tab.Navigator>
+    );
+}

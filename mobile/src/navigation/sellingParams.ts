@@ -1,0 +1,9 @@
+export type SellingParams = {
+    ListingEditor: { listingId?: string; duplicateOf?: string } | undefined;
+    SellerApplication: undefined;
+};
+
+export const SELLING_PATHS: Record<keyof SellingParams, string> = {
+    ListingEditor: 'my-listings/edit/:listingId?',
+    SellerApplication: 'seller-application'
+};

@@ -1,0 +1,30 @@
+import { codesOf, countryName, type Fitment, type PostalAddress } from '@vintage-parts/contract';
+
+export interface Option<Value> {
+    value: Value;
+    label: string;
+}
+
+/** A table of labels as the options of a picker, chips or segments. */
+export const optionsOf = <Code extends string>(labels: Record<Code, string>): Option<Code>[] =>
+    codesOf(labels).map((value) => ({ value, label: labels[value] }));
+
+/** "1 photo", "3 photos". */
+export const counted = (count: number, one: string, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
+
+/** Joins the parts that are present. */
+export const joined = (parts: (string | null | undefined | false)[], separator = ' · ') =>
+    parts.filter(Boolean).join(separator);
+
+export const formatYears = (from: number | null, to: number | null) =>
+    from === to ? String(from ?? '') : `${from ?? ''}–${to ?? ''}`;
+
+type Motorcycle = Pick<Fitment, 'make' | 'model'> & { year_from: number | null; year_to: number | null };
+
+/** "Honda CB750, 1969–1975". */
+export const formatFitment = ({ make, model, year_from, year_to }: Motorcycle) =>
+    joined([joined([make, model], ' '), formatYears(year_from, year_to)], ', ');
+
+/** An address on one line, without the name. */
+export const formatAddress = ({ line1, line2, city, region, postcode, country }: PostalAddress) =>
+    joined([line1, line2, city, joined([region, postcode], ' '), countryName(country)], ', ');
