@@ -12,6 +12,7 @@ export * from './measures';
 export * from './money';
 export * from './numbers';
 export * from './order-states';
+export * from './search';
 export * from './time';
 export * from './validation/accounts';
 export * from './validation/listings';

@@ -1,0 +1,60 @@
+import { isLetters, isNumber, isTight, isWord, isYear, type Piece } from './pieces';
+import { blocksFilling, blocksTouching, type Scale } from './ranges';
+import { isModelLetters } from './vocabulary';
+
+const YEARS: Scale = { name: 'year', sizes: 3 };
+// Both ends lie outside the years that a listing may have, and on the edges of the largest blocks.
+const [EARLIEST, LATEST] = [1872, 2111];
+const LONGEST_RANGE = 40;
+const UNITS =
+    /^(?:mm|cm|cc|ci|inch|inches|t|tooth|teeth|links?|miles?|km|mph|kph|psi|w|watts?|amps?|deg|degrees?|pcs?)$/;
+
+const clamp = (year: number) => Math.min(Math.max(year, EARLIEST), LATEST);
+
+export const yearTerms = (from: number, to: number): string[] => blocksTouching(YEARS, clamp(from), clamp(to));
+
+/** A listing has one of these terms if its years overlap the range. */
+export const overlappingYears = (from = EARLIEST, to = LATEST): string[] =>
+    blocksFilling(YEARS, clamp(from), clamp(to));
+
+/** Whether the number at `at` is followed by a unit, as in 28 mm. The T of "650 T120" is none. */
+export const isMeasure = (pieces: readonly Piece[], at: number): boolean =>
+    UNITS.test(pieces[at + 1]?.text ?? '') && !isTight(pieces[at + 2]);
+
+const isShortYear = (piece?: Piece): piece is Piece & { kind: 'number' } => isNumber(piece) && piece.text.length === 2;
+
+export interface Years {
+    from: number;
+    to: number;
+    /** How many pieces spell them. */
+    length: number;
+}
+
+/** The later end of "1969-76", "'69-'76" or "1969 to 1976". */
+function rangeAt(pieces: readonly Piece[], at: number, from: number): Years | null {
+    const length = pieces[at + 1]?.text === 'to' ? 3 : 2;
+    const last = pieces[at + length - 1];
+    if (!last || !(isYear(last) || isShortYear(last))) return null;
+    if (length === 2 && !/^ ?[-/~] ?'?$/.test(last.separator)) return null;
+    const to = isYear(last) ? Number(last.text) : from + ((Number(last.text) - (from % 100) + 100) % 100);
+    return to > from && to - from <= LONGEST_RANGE ? { from, to, length } : null;
+}
+
+/** The years written from the piece at `at` on, unless those digits belong to a model, a part number or a size. */
+export function yearsAt(pieces: readonly Piece[], at: number): Years | null {
+    const [before, first] = [pieces[at - 1], pieces[at]];
+    if (!isNumber(first) || !(isYear(first) || first.text.length === 2)) return null;
+    const elided = first.separator.endsWith("'") && !(isTight(first) && isNumber(before));
+    if (!elided && (isTight(first) ? !isWord(before) : first.gap === 'space' && isModelLetters(before))) return null;
+
+    const digits = Number(first.text);
+    // '05 is more likely a late classic than a veteran.
+    const from = isYear(first) ? digits : digits + (digits < 10 ? 2000 : 1900);
+    const isCertain = isYear(first) || elided;
+    const years = rangeAt(pieces, at, from) ?? (isCertain ? { from, to: from, length: 1 } : null);
+    if (!years || (!isCertain && (digits < 30 || isYear(pieces[at + 1])))) return null;
+
+    const next = pieces[at + years.length];
+    const runsOn = isTight(next) && (isNumber(next) ? !isYear(next) : isLetters(next) && next.text.length === 1);
+    return runsOn || isMeasure(pieces, at + years.length - 1) ? null : years;
+}
