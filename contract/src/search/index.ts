@@ -1,7 +1,8 @@
 export * from './matching';
-export { fold, joined, piecesOf, singular } from './pieces';
+export { fold, piecesOf } from './pieces';
 export { suffixTerm, type Clause, type Completion } from './query';
 export * from './ranges';
 export * from './scan';
+export * from './suggestions';
 export * from './typos';
-export { TERMS_VERSION, termsMeaning } from './vocabulary';
+export { TERMS_VERSION } from './vocabulary';

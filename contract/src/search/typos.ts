@@ -1,5 +1,6 @@
+import { fieldTerm, type TextField } from './matching';
 import { fold, hasVowel, isFiller, singular } from './pieces';
-import { isKnownWord } from './vocabulary';
+import { isKnownWord, isWrittenWord, termsMeaning } from './vocabulary';
 
 const LATIN = 'abcdefghijklmnopqrstuvwxyz';
 const CYRILLIC = 'абвгдежзиклмнопрстуфхцчшщъыьэюя';
@@ -30,5 +31,11 @@ export function wordsOneTypoFrom(word: string): string[] {
     for (const [head, tail] of splits) for (const letter of alphabet) words.add(head + letter + tail.slice(1));
     words.delete(word);
     // One letter off FXRS is another motorcycle, while one letter off "cltch" is a clutch.
-    return [...words].filter((other) => (hasVowel(word) && other.length > 3) || isKnownWord(singular(other)));
+    const others = hasVowel(word) ? [...words].filter((other) => other.length > 3 && !isWrittenWord(other)) : [];
+    // The vocabulary's spellings go first, so that "lucaz" becomes "lucas" although "luca" would find the same.
+    return [...[...words].filter(isWrittenWord), ...others];
 }
+
+/** The terms by which a whole word finds listings. */
+export const wordTerms = (field: TextField, word: string): string[] =>
+    termsMeaning(singular(word)).map((term) => fieldTerm(field, term));

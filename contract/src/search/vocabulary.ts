@@ -7,7 +7,7 @@ const namesOf = (entry: string) => entry.split(',').map(piecesOf);
 
 /** Each name, with the terms that it shares with its synonyms. A name in two entries does not link the others. */
 const meanings = new Map<string, string[]>();
-const words = new Set<string>();
+const writtenWords = new Set<string>();
 const spellings: { text: string; firstWord: string; key: string }[] = [];
 
 for (const names of Object.values(sections).flat().map(namesOf)) {
@@ -16,15 +16,17 @@ for (const names of Object.values(sections).flat().map(namesOf)) {
         meanings.set(key, [...(meanings.get(key) ?? []), ...(keys.length > 1 ? [`~${keys[0]}`] : [])]);
     }
     for (const name of names) {
-        for (const { text } of name) if (text.length > 2) words.add(singular(text));
+        for (const { text } of name) if (text.length > 2) writtenWords.add(text);
         spellings.push({ text: joined(name), firstWord: name[1] ? joined(name.slice(0, 1)) : '', key: keyOf(name) });
     }
 }
 
+const words = new Set([...writtenWords].map(singular));
 const motorcycles = new Set([...sections.makes, ...sections.models].flatMap(namesOf).map(keyOf));
 
 export const isName = (key: string): boolean => meanings.has(key);
 export const isKnownWord = (key: string): boolean => meanings.has(key) || words.has(key);
+export const isWrittenWord = (word: string): boolean => writtenWords.has(word);
 export const namesMotorcycle = (key: string): boolean => motorcycles.has(key);
 export const sharedTerms = (key: string): readonly string[] => meanings.get(key) ?? [];
 

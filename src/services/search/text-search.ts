@@ -1,0 +1,9 @@
+import type { Clause } from '@vintage-parts/contract';
+
+// Terms go to PostgreSQL as ready-made lexemes, so its own parser and dictionaries play no part. No term can hold a
+// quote or a backslash, and these values are always sent as parameters.
+
+export const tsvectorOf = (terms: Iterable<string>): string => `'${[...terms].join("' '")}'`;
+
+export const tsqueryOf = (clauses: readonly Clause[]): string =>
+    clauses.map((clause) => `('${clause.join("'|'")}')`).join('&');
