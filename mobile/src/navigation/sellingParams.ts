@@ -1,5 +1,5 @@
 export type SellingParams = {
-    ListingEditor: { listingId?: string; duplicateOf?: string } | undefined;
+    ListingEditor: { listingId?: string } | undefined;
     SellerApplication: undefined;
 };
 
