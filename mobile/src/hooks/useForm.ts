@@ -15,12 +15,14 @@ export function useForm<Values extends object, Args extends unknown[] = []>(opti
     const [saved, setSaved] = useState(options.initial);
     const [values, setValues] = useState(options.initial);
     const [edited, setEdited] = useState<string[]>([]);
+    const [submitted, setSubmitted] = useState(false);
 
     const command = useCommand(async (...args: Args) => {
         setEdited([]);
         const faults = options.validate?.(values, ...args) ?? {};
         if (hasErrors(faults)) throw new ApiError('invalid', 'Check the highlighted fields.', faults);
         await options.onSubmit(values, ...args);
+        setSubmitted(true);
     });
 
     const faults = command.error?.fields ?? {};
@@ -43,6 +45,8 @@ export function useForm<Values extends object, Args extends unknown[] = []>(opti
         }),
         submit: command.run,
         busy: command.busy,
+        /** Whether a submit has ever succeeded. */
+        submitted,
         /** For an `ErrorNotice` beside the button. It goes once every faulty field has been edited. */
         error: hasErrors(faults) && !hasErrors(errors) ? undefined : command.error,
         dirty: JSON.stringify(values) !== JSON.stringify(saved),

@@ -3,7 +3,11 @@ import { useMemo } from 'react';
 import { TYPE } from '../constants/theme';
 import { useSession } from '../contexts/SessionContext';
 import { useColors, useScheme } from '../hooks/useTheme';
-import { SignInScreen } from '../screens/auth/SignInScreen';
+import { MagicLinkScreen } from '../screens/auth/MagicLinkScreen';
+import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { SandboxScreen } from '../screens/sandbox/SandboxScreen';
+import { ListingDetailScreen } from '../screens/search/ListingDetailScreen';
+import { accountRoutes, signedOutRoutes } from './accountRoutes';
 import { linking } from './linking';
 import { orderRoutes } from './orderRoutes';
 import { reviewRoutes } from './reviewRoutes';
@@ -39,20 +43,37 @@ export function RootNavigator() {
                     headerBackButtonDisplayMode: 'minimal'
                 }}
             >
-                {user ? (
+                {!user && signedOutRoutes}
+                {user && !user.country && (
+                    <Stack.Screen
+                        name="Welcome"
+                        component={WelcomeScreen}
+                        options={{ headerShown: false, title: 'Welcome' }}
+                    />
+                )}
+                {user?.country && (
                     <Stack.Group navigationKey={user.id}>
                         <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false, title: 'Home' }} />
+                        <Stack.Screen
+                            name="ListingDetail"
+                            component={ListingDetailScreen}
+                            options={{ title: 'Part' }}
+                        />
+                        {accountRoutes}
                         {orderRoutes}
                         {sellingRoutes}
                         {user.is_reviewer && reviewRoutes}
+                        {user.is_reviewer && (
+                            <Stack.Screen name="Sandbox" component={SandboxScreen} options={{ title: 'Sandbox' }} />
+                        )}
                     </Stack.Group>
-                ) : (
-                    <Stack.Screen
-                        name="SignIn"
-                        component={SignInScreen}
-                        options={{ headerShown: false, title: 'Sign in' }}
-                    />
                 )}
+                <Stack.Screen
+                    name="MagicLink"
+                    navigationKey={user?.id ?? 'signed out'}
+                    component={MagicLinkScreen}
+                    options={{ headerShown: false, title: 'Sign in' }}
+                />
             </Stack.Navigator>
         </NavigationContainer>
     );

@@ -3,6 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/kit';
 import { SPACE, TYPE } from '../constants/theme';
 import { useUser } from '../contexts/SessionContext';
+import { useNotifier } from '../hooks/useNotifier';
+import { useQueueCounts } from '../hooks/useQueueCounts';
 import { useColors } from '../hooks/useTheme';
 import { OrdersScreen } from '../screens/orders/OrdersScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
@@ -28,6 +30,8 @@ export function Tabs() {
     const colors = useColors();
     const { is_reviewer } = useUser();
     const { bottom } = useSafeAreaInsets();
+    const reviewBadge = useQueueCounts().total;
+    useNotifier();
     useOrderStartup();
     return (
         <Tab.Navigator
@@ -40,6 +44,7 @@ export function Tabs() {
                 headerRightContainerStyle: { paddingRight: SPACE.sm },
                 tabBarActiveTintColor: colors.brand,
                 tabBarInactiveTintColor: colors.muted,
+                tabBarBadgeStyle: { backgroundColor: colors.primary, color: colors.onBrand },
                 tabBarStyle: { height: BAR_HEIGHT + bottom },
                 tabBarLabelStyle: { ...TYPE.caption, fontSize: 11, marginHorizontal: -SPACE.xs }
             }}
@@ -52,7 +57,14 @@ export function Tabs() {
             <Tab.Screen name="Orders" component={OrdersScreen} options={tab('Orders', 'cube')} />
             <Tab.Screen name="MyListings" component={MyListingsScreen} options={tab('My listings', 'pricetags')} />
             {is_reviewer && (
-                <Tab.Screen name="Review" component={ReviewScreen} options={tab('Review', 'shield-checkmark')} />
+                <Tab.Screen
+                    name="Review"
+                    component={ReviewScreen}
+                    options={{
+                        ...tab('Review', 'shield-checkmark'),
+                        tabBarBadge: reviewBadge > 99 ? '99+' : reviewBadge || undefined
+                    }}
+                />
             )}
             <Tab.Screen name="Profile" component={ProfileScreen} options={tab('Profile', 'person')} />
         </Tab.Navigator>

@@ -5,15 +5,17 @@ import { REVIEW_PATHS } from './reviewParams';
 import { SELLING_PATHS } from './sellingParams';
 import type { StackParams } from './types';
 
+export const APP_LINK = 'vintageparts://';
+
 export const linking: LinkingOptions<StackParams> = {
-    prefixes: [Linking.createURL('/'), 'vintageparts://'],
+    prefixes: [Linking.createURL('/'), APP_LINK],
     config: {
         // A screen opened by a link still has the tabs to go back to.
         initialRouteName: 'Tabs',
         screens: {
             SignIn: 'start',
             SignUp: 'sign-up',
-            RequestLink: 'email-link',
+            RequestLink: { path: 'email-link', parse: { forgot: (text) => text === 'true' } },
             MagicLink: 'sign-in',
             Welcome: 'welcome',
             Tabs: {

@@ -18,12 +18,12 @@ export type StackParams = OrderParams &
     ReviewParams & {
         SignIn: undefined;
         SignUp: undefined;
-        RequestLink: { email?: string } | undefined;
+        RequestLink: { email?: string; forgot?: boolean } | undefined;
         MagicLink: { token?: string } | undefined;
         Welcome: undefined;
         Tabs: NavigatorScreenParams<TabParams> | undefined;
         ListingDetail: { listingId: string };
-        Notifications: undefined;
+        Notifications: { view?: 'inbox' | 'searches' } | undefined;
         EditProfile: undefined;
         Password: undefined;
         Addresses: undefined;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { RADIUS, SIZE } from '../../constants/theme';
+import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useOnline } from '../../hooks/useOnline';
 import { makeStyles } from '../../hooks/useTheme';
 import { absoluteUrl } from '../../services/serverAddress';
@@ -9,6 +9,8 @@ import { Icon, type IconName } from './Text';
 interface Props {
     /** From the API or from the device. */
     url: string | null | undefined;
+    /** A smaller copy, which shows until `url` has loaded. */
+    previewUrl?: string | null;
     /** Leave it out where the text beside the photo already names it. */
     label?: string;
     size?: number;
@@ -19,13 +21,29 @@ interface Props {
     icon?: IconName;
 }
 
-export function Photo({ url, label, size = SIZE.thumbnail, style, fit = 'cover', icon = 'image-outline' }: Props) {
+export function Photo({
+    url,
+    previewUrl,
+    label,
+    size = SIZE.thumbnail,
+    style,
+    fit = 'cover',
+    icon = 'image-outline'
+}: Props) {
     const styles = useStyles();
     // A picture that failed gets another try when the connection changes.
     const attempt = `${url} ${useOnline()}`;
     const [failed, setFailed] = useState<string>();
     return (
         <View style={[styles.frame, style ?? { width: size, height: size }]}>
+            {previewUrl && (
+                <Image
+                    source={{ uri: absoluteUrl(previewUrl) }}
+                    aria-hidden
+                    resizeMode={fit}
+                    style={StyleSheet.absoluteFill}
+                />
+            )}
             {url && failed !== attempt ? (
                 <Image
                     source={{ uri: absoluteUrl(url) }}
@@ -37,7 +55,7 @@ export function Photo({ url, label, size = SIZE.thumbnail, style, fit = 'cover',
                     style={StyleSheet.absoluteFill}
                 />
             ) : (
-                <Icon name={icon} color="outline" size={SIZE.iconLarge - 12} />
+                !previewUrl && <Icon name={icon} color="outline" size={SIZE.icon + SPACE.sm} />
             )}
         </View>
     );

@@ -1,7 +1,6 @@
 import type { StoredFile } from '@vintage-parts/contract';
-import * as Linking from 'expo-linking';
 import { useState } from 'react';
-import { Modal, View } from 'react-native';
+import { Linking, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
@@ -10,10 +9,11 @@ import { IconButton, Touch } from './Button';
 import { Inline } from './Layout';
 import { Photo } from './Photo';
 import { Text } from './Text';
+import { Zoom } from './Zoom';
 
 type LabelledFile = StoredFile & { label?: string };
 
-/** Opens a document, a label or a gateway's page outside the app. */
+/** Opens a document, a label or a gateway's page outside the app. In a browser that is a new tab. */
 export const openOutside = (url: string) => void Linking.openURL(absoluteUrl(url));
 
 interface ViewerProps {
@@ -45,7 +45,9 @@ export function PhotoViewer({ photos, start, onClose }: ViewerProps) {
                     </Text>
                     <IconButton label="Close" icon="close" color="onBrand" onPress={onClose} />
                 </Inline>
-                <Photo url={url} label={label} fit="contain" style={styles.viewer} />
+                <Zoom key={index}>
+                    <Photo url={url} label={label} fit="contain" style={styles.viewer} />
+                </Zoom>
                 {photos.length > 1 && (
                     <Inline spread style={styles.bar}>
                         <IconButton

@@ -1,9 +1,148 @@
-import { EmptyState, Screen } from '../../components/kit';
+import { useFocusEffect } from '@react-navigation/native';
+import { countryName, SELLER_STATUS_LABELS, type SellerStatus } from '@vintage-parts/contract';
+import { useCallback } from 'react';
+import { SANDBOX_NOTE } from '../../components/auth/AuthLayout';
+import {
+    Button,
+    Card,
+    Column,
+    Divider,
+    ErrorNotice,
+    Inline,
+    Notice,
+    openOutside,
+    Row,
+    Screen,
+    Section,
+    StatusChip,
+    Text
+} from '../../components/kit';
+import type { Tone } from '../../constants/theme';
+import { useConfirm, useToast } from '../../contexts/feedback';
+import { useSession, useUser } from '../../contexts/SessionContext';
+import { useCommand } from '../../hooks/useCommand';
+import { useMarketplace } from '../../hooks/useMarketplace';
+import type { TabProps } from '../../navigation/types';
+import { account } from '../../services/accounts';
 
-export function ProfileScreen() {
+const SELLER_TONES: Record<SellerStatus, Tone> = {
+    none: 'neutral',
+    pending: 'warning',
+    approved: 'success',
+    rejected: 'danger'
+};
+
+export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
+    const user = useUser();
+    const { refresh, signOut } = useSession();
+    const { info } = useMarketplace();
+    const confirm = useConfirm();
+    const toast = useToast();
+    useFocusEffect(useCallback(() => void refresh(), [refresh]));
+
+    const deletion = useCommand(async () => {
+        const message =
+            'Your listings, addresses and documents are removed for good. Past orders stay, without your name. This cannot be undone.';
+        if (
+            !(await confirm({
+                title: 'Delete your account?',
+                message,
+                confirmLabel: 'Delete my account',
+                destructive: true
+            }))
+        )
+            return;
+        await account.remove();
+        await signOut();
+        toast('Your account has been deleted');
+    });
+
+    const status = user.seller_status;
+    const support = info?.support_email;
+    const inSandbox = info?.mode === 'sandbox';
     return (
         <Screen>
-            <EmptyState icon="person" title="Nothing here yet" />
+            <Column gap="xs">
+                <Text role="heading" aria-level={2} variant="display">
+                    {user.display_name}
+                </Text>
+                <Text color="muted">{user.email}</Text>
+                {user.is_reviewer && <StatusChip label="Reviewer" tone="info" icon="shield-checkmark" />}
+            </Column>
+            <Card>
+                <Row
+                    icon="person-outline"
+                    title="Name and country"
+                    detail={user.country && countryName(user.country)}
+                    onPress={() => navigation.navigate('EditProfile')}
+                />
+                <Divider />
+                <Row icon="location-outline" title="Addresses" onPress={() => navigation.navigate('Addresses')} />
+                <Divider />
+                <Row
+                    icon="key-outline"
+                    title={user.needs_current_password ? 'Change password' : 'Set a password'}
+                    onPress={() => navigation.navigate('Password')}
+                />
+                <Divider />
+                <Row
+                    icon="bookmark-outline"
+                    title="Saved searches"
+                    onPress={() => navigation.navigate('Notifications', { view: 'searches' })}
+                />
+            </Card>
+            <Section title="Selling">
+                <Card>
+                    <Row
+                        icon="storefront-outline"
+                        title={status === 'none' ? 'Apply to sell' : 'Seller status'}
+                        end={
+                            status !== 'none' && (
+                                <Inline>
+                                    <StatusChip label={SELLER_STATUS_LABELS[status]} tone={SELLER_TONES[status]} />
+                                </Inline>
+                            )
+                        }
+                        onPress={() => navigation.navigate('SellerApplication')}
+                    />
+                    {status !== 'none' && (
+                        <>
+                            <Divider />
+                            <Row
+                                icon="wallet-outline"
+                                title="Payout details"
+                                onPress={() => navigation.navigate('Payout')}
+                            />
+                        </>
+                    )}
+                    <Divider />
+                    <Row icon="star-outline" title="Ratings" onPress={() => navigation.navigate('Ratings')} />
+                </Card>
+            </Section>
+            {support && (
+                <Card>
+                    <Row
+                        icon="mail-outline"
+                        title="Contact support"
+                        detail={support}
+                        onPress={() => openOutside(`mailto:${support}`)}
+                    />
+                </Card>
+            )}
+            {inSandbox && user.is_reviewer && (
+                <Card>
+                    <Row
+                        icon="flask-outline"
+                        title="Sandbox"
+                        detail="The clock, tracking events and the mailbox"
+                        onPress={() => navigation.navigate('Sandbox')}
+                    />
+                </Card>
+            )}
+            {inSandbox && <Notice icon="flask" message={SANDBOX_NOTE} />}
+            <Button label="Sign out" variant="secondary" onPress={signOut} />
+            <ErrorNotice error={deletion.error} onRetry={deletion.run} />
+            <Button label="Delete account" variant="danger" needsServer busy={deletion.busy} onPress={deletion.run} />
         </Screen>
     );
 }

@@ -1,0 +1,68 @@
+import {
+    approximateMoney,
+    CONDITION_LABELS,
+    countryName,
+    formatMoney,
+    type ExchangeRates,
+    type SearchCard
+} from '@vintage-parts/contract';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { SIZE, SPACE } from '../../constants/theme';
+import { formatFitment, joined } from '../../utils/text';
+import { Card, Column, Inline, Photo, Text } from '../kit';
+
+interface Props {
+    card: SearchCard;
+    rates: ExchangeRates;
+    ownCurrency: string;
+    onOpen(id: string): void;
+}
+
+export const ResultCard = memo(function ResultCard({ card, rates, ownCurrency, onOpen }: Props) {
+    const price = formatMoney(card.price_cents, card.currency);
+    const about = approximateMoney(card.price_cents, card.currency, ownCurrency, rates);
+    const condition = CONDITION_LABELS[card.condition];
+    const country = countryName(card.seller_country);
+    return (
+        <Card
+            label={joined([card.title, price, about, condition, country], ', ')}
+            onPress={() => onOpen(card.id)}
+            style={styles.card}
+        >
+            <Photo url={card.photo_url} style={styles.photo} />
+            <Column gap="xs" grow style={styles.text}>
+                <Column gap="none">
+                    <Text variant="strong" numberOfLines={2}>
+                        {card.title}
+                    </Text>
+                    <Text variant="small" color="muted" numberOfLines={1}>
+                        {joined([formatFitment(card), card.also_fits.length > 0 && `+${card.also_fits.length}`], ' ')}
+                    </Text>
+                </Column>
+                <Column gap="none">
+                    <Inline wrap align="baseline" style={styles.price}>
+                        <Text variant="heading" color="brand">
+                            {price}
+                        </Text>
+                        {about && (
+                            <Text variant="small" color="muted">
+                                {about}
+                            </Text>
+                        )}
+                    </Inline>
+                    <Text variant="caption" color="muted" numberOfLines={2}>
+                        {joined([condition, country])}
+                    </Text>
+                </Column>
+            </Column>
+        </Card>
+    );
+});
+
+const styles = StyleSheet.create({
+    card: { flexDirection: 'row', gap: SPACE.sm + SPACE.xs, padding: SPACE.sm },
+    photo: { width: '34%', maxWidth: SIZE.tile * 1.5, minHeight: SIZE.tile },
+    text: { justifyContent: 'space-between', paddingVertical: 2 },
+    price: { rowGap: 0 }
+});

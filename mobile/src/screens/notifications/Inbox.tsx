@@ -1,0 +1,67 @@
+import type { NotificationKind } from '@vintage-parts/contract';
+import { useEffect } from 'react';
+import { Card, Column, Icon, Inline, List, StatusChip, Text, type IconName } from '../../components/kit';
+import { useOpenMessage } from '../../hooks/useNotifier';
+import { usePagedList } from '../../hooks/usePagedList';
+import { useStored } from '../../hooks/useStored';
+import { inbox } from '../../services/inbox';
+import { formatDateTime } from '../../utils/dates';
+import { joined } from '../../utils/text';
+
+const ICONS: Record<NotificationKind, IconName> = {
+    new_match: 'search',
+    order_update: 'cube-outline',
+    escrow_deadline: 'time-outline',
+    listing_update: 'pricetag-outline',
+    seller_update: 'storefront-outline',
+    review_needed: 'shield-checkmark-outline'
+};
+
+export function Inbox() {
+    const open = useOpenMessage();
+    const [unread = 0, setUnread] = useStored<number>('unread');
+    const list = usePagedList('notifications', inbox.list);
+    const { reload } = list;
+    useEffect(() => {
+        if (unread > 0) void reload();
+    }, [unread, reload]);
+
+    // Seeing the list reads it. The rows stay marked until it is loaded again.
+    const newest = list.items?.[0];
+    const unreadFrom = newest && !newest.read ? newest.id : undefined;
+    useEffect(() => {
+        if (unreadFrom)
+            inbox.markReadFrom(unreadFrom).then(
+                () => setUnread(0),
+                () => undefined
+            );
+    }, [unreadFrom, setUnread]);
+
+    return (
+        <List
+            list={list}
+            empty={{
+                icon: 'notifications-outline',
+                title: 'No notifications yet',
+                message: 'New matches for your saved searches, order updates and escrow deadlines arrive here.'
+            }}
+            renderItem={(item) => (
+                <Card label={joined([!item.read && 'New', item.title, item.body], '. ')} onPress={() => open(item)}>
+                    <Inline gap="md" align="flex-start">
+                        <Icon name={ICONS[item.kind]} color={item.kind === 'escrow_deadline' ? 'warning' : 'brand'} />
+                        <Column gap="xs" grow>
+                            <Text variant="strong">{item.title}</Text>
+                            <Text variant="small">{item.body}</Text>
+                            <Inline spread>
+                                <Text variant="caption" color="muted">
+                                    {formatDateTime(item.created_at)}
+                                </Text>
+                                {!item.read && <StatusChip label="New" tone="brand" />}
+                            </Inline>
+                        </Column>
+                    </Inline>
+                </Card>
+            )}
+        />
+    );
+}
