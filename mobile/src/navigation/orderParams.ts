@@ -7,8 +7,10 @@ export type OrderParams = {
     Payment: { orderId: string };
     OrderDetail: { orderId: string };
     OpenDispute: { orderId: string };
+    AddStatement: { orderId: string };
     ShipmentCheck: { orderId: string };
-    ShipOrder: { orderId: string };
+    BookPickup: { orderId: string };
+    EnterTracking: { orderId: string };
 };
 
 export const ORDER_PATHS: Record<keyof OrderParams, string> = {
@@ -16,6 +18,8 @@ export const ORDER_PATHS: Record<keyof OrderParams, string> = {
     Payment: 'orders/:orderId/pay',
     OrderDetail: 'orders/:orderId',
     OpenDispute: 'orders/:orderId/dispute',
+    AddStatement: 'orders/:orderId/statement',
     ShipmentCheck: 'orders/:orderId/check',
-    ShipOrder: 'orders/:orderId/ship'
+    BookPickup: 'orders/:orderId/pickup',
+    EnterTracking: 'orders/:orderId/tracking'
 };

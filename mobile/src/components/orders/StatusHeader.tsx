@@ -1,0 +1,39 @@
+import { ORDER_STATUS_LABELS, type Order } from '@vintage-parts/contract';
+import { View } from 'react-native';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { useColors } from '../../hooks/useTheme';
+import { orderSentence } from '../../utils/orderGuidance';
+import { Card, Column, Icon, Inline, Photo, Text } from '../kit';
+import { STATUS_LOOKS } from './statusLooks';
+
+/** Where the order stands, and who must do what by when. */
+export function StatusHeader({ order }: { order: Order }) {
+    const { tone, icon } = STATUS_LOOKS[order.status];
+    const colors = useColors();
+    return (
+        <Card tone={tone} gap="md" style={{ borderRadius: RADIUS.sheet }}>
+            <Column gap="sm" aria-live="polite">
+                <Inline>
+                    <View style={{ padding: SPACE.sm, borderRadius: RADIUS.pill, backgroundColor: colors[tone] }}>
+                        <Icon name={icon} color="surface" />
+                    </View>
+                    <Text role="heading" aria-level={2} variant="title" color={tone} grow>
+                        {ORDER_STATUS_LABELS[order.status]}
+                    </Text>
+                </Inline>
+                <Text>{orderSentence(order)}</Text>
+            </Column>
+            <Inline style={{ padding: SPACE.sm, borderRadius: RADIUS.card, backgroundColor: colors.surface }}>
+                <Photo url={order.listing.photos[0]?.thumbnail_url} size={SPACE.xl + SPACE.md} />
+                <Column gap="none" grow>
+                    <Text variant="label" numberOfLines={2}>
+                        {order.qty > 1 ? `${order.qty} × ${order.listing.title}` : order.listing.title}
+                    </Text>
+                    <Text variant="small" color="muted" numberOfLines={1}>
+                        {order.role === 'seller' ? `Sold to ${order.buyer_name}` : `Sold by ${order.seller_name}`}
+                    </Text>
+                </Column>
+            </Inline>
+        </Card>
+    );
+}

@@ -1,0 +1,43 @@
+import type { TrackingEvent } from '@vintage-parts/contract';
+import type { Resource } from '../../hooks/useResource';
+import { Card, Column, Divider, Notice, Section, Spinner, Text } from '../kit';
+import { TrackingEvents } from './TrackingEvents';
+
+interface Props {
+    carrier: string;
+    number: string;
+    events: Resource<TrackingEvent[]>;
+}
+
+export function TrackingSection({ carrier, number, events: { data, error, refresh, refreshing } }: Props) {
+    return (
+        <Section title="Tracking">
+            <Card gap="md">
+                <Column gap="none">
+                    <Text variant="small" color="muted">
+                        {carrier}
+                    </Text>
+                    <Text variant="strong" selectable>
+                        {number}
+                    </Text>
+                </Column>
+                <Divider />
+                {error && (
+                    <Notice
+                        tone="warning"
+                        title="Couldn't refresh the tracking"
+                        message={data ? 'These are the last known events.' : error.message}
+                        action={{
+                            label: 'Try again',
+                            spokenLabel: 'Refresh the tracking',
+                            variant: 'secondary',
+                            busy: refreshing,
+                            onPress: refresh
+                        }}
+                    />
+                )}
+                {data ? <TrackingEvents events={data} /> : !error && <Spinner label="Loading the tracking" />}
+            </Card>
+        </Section>
+    );
+}
