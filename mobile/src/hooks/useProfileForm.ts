@@ -7,7 +7,8 @@ export function useProfileForm() {
     const { display_name, country } = useUser();
     const { setUser } = useSession();
     return useForm({
-        initial: { display_name, country: country ?? '' },
+        // Until a country is chosen, the name is only the server's stand-in.
+        initial: country ? { display_name, country } : { display_name: '', country: '' },
         validate: profileErrors,
         onSubmit: async (values) => setUser(await account.update(values))
     });

@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { TYPE } from '../constants/theme';
 import { useSession } from '../contexts/SessionContext';
@@ -17,13 +17,17 @@ import { Tabs } from './Tabs';
 
 const APP_NAME = 'Vintage Parts';
 
+// In a browser the navigator would otherwise pick another system font than the screens do.
+const font = (fontWeight: '400' | '500' | '600' | '700') => ({ fontFamily: 'System', fontWeight });
+const FONTS = { regular: font('400'), medium: font('500'), bold: font('600'), heavy: font('700') };
+
 export function RootNavigator() {
     const { user } = useSession();
     const colors = useColors();
     const dark = useScheme() === 'dark';
     const theme = useMemo(() => {
         const { brand: primary, background, surface: card, text, border, danger: notification } = colors;
-        return { ...DefaultTheme, dark, colors: { primary, background, card, text, border, notification } };
+        return { dark, fonts: FONTS, colors: { primary, background, card, text, border, notification } };
     }, [colors, dark]);
 
     return (

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/kit';
-import { SPACE, TYPE } from '../constants/theme';
+import { SIZE, SPACE, TYPE } from '../constants/theme';
 import { useUser } from '../contexts/SessionContext';
 import { useNotifier } from '../hooks/useNotifier';
 import { useQueueCounts } from '../hooks/useQueueCounts';
@@ -46,7 +46,7 @@ export function Tabs() {
                 tabBarInactiveTintColor: colors.muted,
                 tabBarBadgeStyle: { backgroundColor: colors.primary, color: colors.onBrand },
                 tabBarStyle: { height: BAR_HEIGHT + bottom },
-                tabBarLabelStyle: { ...TYPE.caption, fontSize: 11, marginHorizontal: -SPACE.xs }
+                tabBarLabelStyle: { ...TYPE.caption, fontSize: 11, marginHorizontal: -SPACE.xs, maxWidth: SIZE.tile }
             }}
         >
             <Tab.Screen

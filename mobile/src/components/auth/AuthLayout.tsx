@@ -32,7 +32,7 @@ export function AuthLayout({ title, intro, children, more }: Props) {
                             Vintage Parts
                         </Text>
                         <Text variant="small" color="onBrandMuted" maxFontSizeMultiplier={1.2}>
-                            Classic motorcycle parts from vetted sellers, paid through escrow.
+                            For classic motorcycles, from vetted sellers.
                         </Text>
                     </Column>
                 </Inline>

@@ -95,7 +95,7 @@ export function IconButton({ icon, color = 'brand', badge, ...props }: IconButto
             <Icon name={icon} color={color} />
             {badge ? (
                 <View style={styles.badge}>
-                    <Text variant="caption" color="brand" maxFontSizeMultiplier={1.2}>
+                    <Text variant="caption" color="primary" maxFontSizeMultiplier={1.2}>
                         {badge > 99 ? '99+' : badge}
                     </Text>
                 </View>
@@ -132,6 +132,6 @@ const useStyles = makeStyles((colors) => ({
         paddingHorizontal: SPACE.xs,
         paddingVertical: 1,
         borderRadius: RADIUS.pill,
-        backgroundColor: colors.brandTint
+        backgroundColor: colors.onBrand
     }
 }));

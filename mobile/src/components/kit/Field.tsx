@@ -13,15 +13,18 @@ export function FormScroll({
 }: ScrollViewProps & { contentStyle: StyleProp<ViewStyle> }) {
     const scroller = useRef<ScrollView>(null);
     const content = useRef<View>(null);
-    const tops = useRef<number[]>([]);
+    const faulty = useRef<View[]>([]);
 
+    // The fields whose errors appeared in one render are measured together.
     const reveal = useCallback((field: View) => {
-        if (!content.current) return;
-        field.measureLayout(content.current, (_left, top) => {
-            if (tops.current.push(top) > 1) return;
-            requestAnimationFrame(() =>
-                scroller.current?.scrollTo({ y: Math.min(...tops.current.splice(0)) - SPACE.md })
-            );
+        if (faulty.current.push(field) > 1) return;
+        requestAnimationFrame(async () => {
+            const topOf = (view: View) =>
+                new Promise<number>(
+                    (resolve) => content.current && view.measureLayout(content.current, (_left, top) => resolve(top))
+                );
+            const tops = await Promise.all(faulty.current.splice(0).map(topOf));
+            scroller.current?.scrollTo({ y: Math.min(...tops) - SPACE.md });
         });
     }, []);
 

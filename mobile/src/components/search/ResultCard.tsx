@@ -41,7 +41,7 @@ export const ResultCard = memo(function ResultCard({ card, rates, ownCurrency, o
                     </Text>
                 </Column>
                 <Column gap="none">
-                    <Inline wrap align="baseline" style={styles.price}>
+                    <Inline wrap gap="none" align="baseline" style={styles.price}>
                         <Text variant="heading" color="brand">
                             {price}
                         </Text>
@@ -62,7 +62,7 @@ export const ResultCard = memo(function ResultCard({ card, rates, ownCurrency, o
 
 const styles = StyleSheet.create({
     card: { flexDirection: 'row', gap: SPACE.sm + SPACE.xs, padding: SPACE.sm },
-    photo: { width: '34%', maxWidth: SIZE.tile * 1.5, minHeight: SIZE.tile },
+    photo: { width: '34%', maxWidth: SIZE.tile + SPACE.lg, aspectRatio: 1, alignSelf: 'flex-start' },
     text: { justifyContent: 'space-between', paddingVertical: 2 },
-    price: { rowGap: 0 }
+    price: { columnGap: SPACE.sm }
 });
