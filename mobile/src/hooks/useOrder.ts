@@ -1,17 +1,28 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { openPayment } from '../services/openPayment';
 import { orders } from '../services/orders';
 import { useResource } from './useResource';
 
 /** How often a screen looks for what the other side, a reviewer or a timer has done. */
 export const ORDER_POLL_MS = 10_000;
+const CHARGE_POLL_MS = 1500;
 
-export function useOrder(id: string, pollMs?: number) {
-    const resource = useResource(`order ${id}`, () => orders.get(id), { pollMs });
+/** An order, kept up to date, and closely so while a charge for it has no outcome. */
+export function useOrder(id: string, pollMs = ORDER_POLL_MS) {
+    const [watchingCharge, setWatchingCharge] = useState(false);
+    const resource = useResource(`order ${id}`, () => orders.get(id), {
+        pollMs: watchingCharge ? CHARGE_POLL_MS : pollMs
+    });
     const { data, error } = resource;
-    const nothingToPay = data ? data.status !== 'pending_payment' : error?.code === 'not_found';
+
+    const unpaid = data?.status === 'pending_payment';
+    const charging = unpaid && (data.payment?.state === 'confirming' || data.payment?.state === 'action_required');
+    if (charging !== watchingCharge) setWatchingCharge(charging);
+
+    const nothingToPay = data ? !unpaid : error?.code === 'not_found';
     useEffect(() => {
         if (nothingToPay) openPayment.forget(id);
     }, [id, nothingToPay]);
+
     return resource;
 }

@@ -4,15 +4,19 @@ import { toApiError, type ApiError } from '../services/ApiError';
 import { openPayment } from '../services/openPayment';
 import { checkout, orders } from '../services/orders';
 import { useCommand } from './useCommand';
-import { ORDER_POLL_MS, useOrder } from './useOrder';
-
-const CONFIRMING_POLL_MS = 1500;
+import { useOrder } from './useOrder';
 
 /** Paying this order again cannot succeed after these. */
 const FINAL_REFUSALS: readonly ApiError['code'][] = ['sold_out', 'not_available', 'price_changed'];
 
-export type PaymentStage =
-    | { name: 'choosing'; setback?: { title: string; message: string } }
+/** Why the last attempt failed, when another may succeed. */
+export interface Setback {
+    title: string;
+    message: string;
+}
+
+type PaymentStage =
+    | { name: 'choosing'; setback?: Setback }
     | { name: 'confirming' }
     | { name: 'at the bank'; url: string }
     | { name: 'paid' }
@@ -24,22 +28,24 @@ interface Failure {
     before: Order;
 }
 
-function setbackOf({ payment }: Order, failure?: Failure) {
-    const declined = payment?.state === 'declined';
-    const { error, before } = failure ?? {};
-    if (error?.code === 'being_paid_for') {
+const DECLINED = 'Payment declined';
+
+function setbackOf({ payment }: Order, failure?: Failure): Setback | undefined {
+    const decline =
+        payment?.state === 'declined'
+            ? { title: DECLINED, message: payment.decline_reason ?? 'You have not been charged.' }
+            : undefined;
+    if (!failure) return decline;
+    const { error, before } = failure;
+    if (error.code === 'being_paid_for') {
         const message = 'Another buyer is paying for the last one. You have not been charged. Try again in a moment.';
         return { title: 'Someone is still paying', message };
     }
-    // After a lost request, a decline that was there before it says nothing of this attempt.
-    if (error?.retryable && (!declined || before?.payment?.state === 'declined')) {
-        return { title: 'The payment did not go through', message: 'Try again. An order is never charged twice.' };
-    }
-    const message =
-        error && !error.retryable
-            ? error.message
-            : declined && (payment.decline_reason ?? 'You have not been charged.');
-    return message ? { title: declined ? 'Payment declined' : 'The payment was refused', message } : undefined;
+    if (!error.retryable)
+        return { title: error.code === 'payment_declined' ? DECLINED : 'Not paid', message: error.message };
+    // A decline that was there before the lost request says nothing of it.
+    if (decline && before.payment?.state !== 'declined') return decline;
+    return { title: 'The payment did not go through', message: 'Try again. An order is never charged twice.' };
 }
 
 function stageOf(order: Order, failure?: Failure): PaymentStage {
@@ -55,12 +61,21 @@ function stageOf(order: Order, failure?: Failure): PaymentStage {
 
 /** Pays for an order, and follows an outcome that is not known yet until it is. */
 export function usePayment(orderId: string, openBankPage: (url: string) => void) {
+    const resource = useOrder(orderId);
     const [failure, setFailure] = useState<Failure>();
-    const [waiting, setWaiting] = useState(false);
-    const resource = useOrder(orderId, waiting ? CONFIRMING_POLL_MS : ORDER_POLL_MS);
-    const stage = resource.data && stageOf(resource.data, failure);
-    const unresolved = stage?.name === 'confirming' || stage?.name === 'at the bank';
-    if (unresolved !== waiting) setWaiting(unresolved);
+
+    async function recover(error: ApiError, before: Order) {
+        if (FINAL_REFUSALS.includes(error.code)) {
+            setFailure({ error, before });
+            // If this fails too, the order expires by itself.
+            await orders.cancel(orderId).then(resource.set, () => openPayment.forget(orderId));
+        } else {
+            // Whatever was read while the request was under way is out of date.
+            resource.set(before);
+            setFailure({ error, before });
+            void resource.reload();
+        }
+    }
 
     const pay = useCommand(async (before: Order, token: string) => {
         setFailure(undefined);
@@ -69,20 +84,14 @@ export function usePayment(orderId: string, openBankPage: (url: string) => void)
             const order = await checkout.pay(orderId, token);
             resource.set(order);
             if (order.action_url) openBankPage(order.action_url);
-        } catch (thrown) {
-            const error = toApiError(thrown);
-            if (error.retryable) resource.set(before);
-            else if (!FINAL_REFUSALS.includes(error.code)) await resource.reload();
-            setFailure({ error, before });
-            // If this fails too, the order expires by itself.
-            if (FINAL_REFUSALS.includes(error.code))
-                await orders.cancel(orderId).then(resource.set, () => openPayment.forget(orderId));
+        } catch (error) {
+            await recover(toApiError(error), before);
         }
     });
 
     const cancel = useCommand(async () => resource.set(await orders.cancel(orderId)));
 
-    return { resource, stage, pay, cancel };
+    return { resource, stage: resource.data && stageOf(resource.data, failure), pay, cancel };
 }
 
 export type Payment = ReturnType<typeof usePayment>;

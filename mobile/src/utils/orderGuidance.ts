@@ -65,9 +65,8 @@ function sentencesFor(order: Order): Sentences {
     const orCancel = `by ${due}, or the order is cancelled.`;
     switch (order.status) {
         case 'pending_payment':
-            return both(
-                order.payment?.state === 'confirming' ? 'We are still confirming your payment.' : `Pay ${orCancel}`
-            );
+            if (order.payment?.state === 'confirming') return both('We are still confirming your payment.');
+            return both(`${order.action_url ? 'Approve the payment' : 'Pay'} ${orCancel}`);
         case 'paid_in_escrow':
             return {
                 buyer: `The seller must pass our packing check and ship ${orRefund}`,

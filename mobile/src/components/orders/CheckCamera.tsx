@@ -20,10 +20,11 @@ interface Props {
 export function CheckCamera({ subject, position, onTaken, onClose }: Props) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const [permission, ask, reread] = useCameraPermissions({ request: true });
+    const [permission, ask, reread] = useCameraPermissions({ get: false });
     const [broken, setBroken] = useState(false);
     const awaitingSettings = permission?.granted === false;
 
+    useEffect(() => void ask(), [ask]);
     useEffect(() => {
         if (!awaitingSettings) return;
         const back = AppState.addEventListener('change', (state) => state === 'active' && void reread());

@@ -1,5 +1,6 @@
 import { formatMoney, type Order } from '@vintage-parts/contract';
 import { useState } from 'react';
+import type { Setback } from '../../hooks/usePayment';
 import { useResource } from '../../hooks/useResource';
 import { account } from '../../services/accounts';
 import { formatAddress } from '../../utils/text';
@@ -7,8 +8,7 @@ import { Button, Card, Column, Divider, Loaded, Notice, RadioRow, Screen, Sectio
 
 interface Props {
     order: Order;
-    /** Why the last attempt failed. */
-    setback?: { title: string; message: string };
+    setback?: Setback;
     busy: boolean;
     onPay(token: string): void;
 }

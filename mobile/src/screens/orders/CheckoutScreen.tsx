@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { approximateMoney, formatMoney, ORDER_HOURS, type ListingDetail } from '@vintage-parts/contract';
 import { useSyncExternalStore } from 'react';
 import { AddressPicker } from '../../components/addresses/AddressPicker';
@@ -76,8 +76,10 @@ function CheckoutForm({ listing, reloadListing, unfinished }: FormProps) {
     const checkout = useCheckout({ listing, reloadListing, onPlaced: ({ id }) => openSheet(id) });
     const { qty, stock, quote } = checkout;
 
+    // The order that was just placed is unfinished too, while the sheet slides over this screen.
+    const returned = useIsFocused() && !checkout.place.busy;
     const footer =
-        unfinished && !checkout.place.busy ? (
+        unfinished && returned ? (
             <>
                 <Notice
                     tone="warning"

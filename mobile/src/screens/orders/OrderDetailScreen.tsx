@@ -19,7 +19,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { shipping } from '../../services/orders';
 
 export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
-    const resource = useOrder(route.params.orderId, ORDER_POLL_MS);
+    const resource = useOrder(route.params.orderId);
     return (
         <LoadedScreen resource={resource}>
             {(order) => <OrderView key={order.id} order={order} resource={resource} />}
