@@ -61,7 +61,7 @@ export function SessionProvider({ children }: { children: ReactNode }) {
             async refresh() {
                 await Promise.allSettled([
                     account.get().then(setUser),
-                    account.marketplace().then((info) => accountStore.set('marketplace', info))
+                    account.marketplace().then((info) => storedUser() && accountStore.set('marketplace', info))
                 ]);
             }
         };

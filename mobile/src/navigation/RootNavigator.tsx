@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { CrashGuard } from '../components/kit';
 import { TYPE } from '../constants/theme';
 import { useSession } from '../contexts/SessionContext';
 import { useColors, useScheme } from '../hooks/useTheme';
@@ -39,6 +40,7 @@ export function RootNavigator() {
             <Stack.Navigator
                 // A link opened while signed out is followed after signing in.
                 UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+                screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
                 screenOptions={{
                     headerStyle: { backgroundColor: colors.header },
                     headerTintColor: colors.onBrand,

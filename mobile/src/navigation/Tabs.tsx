@@ -1,6 +1,6 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../components/kit';
+import { CrashGuard, Icon } from '../components/kit';
 import { SIZE, SPACE, TYPE } from '../constants/theme';
 import { useUser } from '../contexts/SessionContext';
 import { useNotifier } from '../hooks/useNotifier';
@@ -35,6 +35,7 @@ export function Tabs() {
     useOrderStartup();
     return (
         <Tab.Navigator
+            screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
             screenOptions={{
                 headerStyle: { backgroundColor: colors.header },
                 headerTintColor: colors.onBrand,

@@ -1,6 +1,7 @@
 export * from './Button';
 export * from './Card';
 export * from './Choices';
+export * from './CrashGuard';
 export * from './Feedback';
 export * from './Field';
 export * from './Layout';
