@@ -30,7 +30,7 @@ export function CheckPhotos({ slots, error, onTaken }: Props) {
         <>
             <Field
                 error={error}
-                hint={`${slots.length - missing.length} of ${slots.length} taken. Tap a photo to retake it.`}
+                hint={`${slots.length - missing.length} of ${slots.length} taken.${missing.length < slots.length ? ' Tap a photo to retake it.' : ''}`}
             >
                 <View style={styles.grid}>
                     {slots.map((slot) => (

@@ -4,7 +4,7 @@ import type { OrderActions } from '../../hooks/useOrderActions';
 import { isParcelLate } from '../../utils/orderGuidance';
 import { ownAmount } from '../../utils/orderMoney';
 import { formatTimeLeft } from '../../utils/timeLeft';
-import { ErrorNotice, Notice } from '../kit';
+import { Card, ErrorNotice, Notice, Row } from '../kit';
 
 export function RejectionNotice({ order: { status, check } }: { order: Order }) {
     if (status !== 'check_rejected' || !check?.reason) return null;
@@ -31,7 +31,6 @@ export function OrderNotices({ order, now, reportMissing }: Props) {
                     message={`The seller is paid in ${formatTimeLeft(order.escrow_deadline, now)}, even if it has not arrived. A dispute freezes the money until a reviewer decides.`}
                     action={{
                         label: 'Dispute as not received',
-                        variant: 'secondary',
                         needsServer: true,
                         busy: reportMissing.busy,
                         onPress: reportMissing.run
@@ -40,20 +39,18 @@ export function OrderNotices({ order, now, reportMissing }: Props) {
             )}
             {order.status !== 'disputed' && <ErrorNotice error={reportMissing.error} onRetry={reportMissing.run} />}
             {order.needs_payout_details && (owed || order.escrow === 'held') && (
-                <Notice
-                    tone={owed ? 'warning' : 'info'}
-                    icon="wallet"
-                    message={
-                        owed
-                            ? `You are owed ${ownAmount(order)}. Tell us where to send it.`
-                            : `Tell us where to send your ${ownAmount(order)} when it is released.`
-                    }
-                    action={{
-                        label: 'Add payout details',
-                        variant: 'secondary',
-                        onPress: () => navigation.navigate('Payout')
-                    }}
-                />
+                <Card tone={owed ? 'warning' : undefined}>
+                    <Row
+                        icon="wallet-outline"
+                        title="Add payout details"
+                        detail={
+                            owed
+                                ? `You are owed ${ownAmount(order)}. Tell us where to send it.`
+                                : `Tell us where to send your ${ownAmount(order)} when it is released.`
+                        }
+                        onPress={() => navigation.navigate('Payout')}
+                    />
+                </Card>
             )}
         </>
     );

@@ -30,7 +30,7 @@ export function TrackingSection({ carrier, number, events: { data, error, refres
                         action={{
                             label: 'Try again',
                             spokenLabel: 'Refresh the tracking',
-                            variant: 'secondary',
+
                             busy: refreshing,
                             onPress: refresh
                         }}

@@ -40,15 +40,8 @@ function CheckForm({ order, guide, onDone }: TaskProps & { guide: PackingGuide }
             <RejectionNotice order={order} />
             <FormStep
                 number={1}
-                title="Take the photos"
-                advice="The part first, before you pack it. Then the open box, and the sealed one with its label."
-            >
-                <CheckPhotos slots={form.slots} error={form.errors.photo_paths} onTaken={form.takePhoto} />
-            </FormStep>
-            <FormStep
-                number={2}
                 title="Pack it this way"
-                advice="Tick each of these guidelines before you seal the box."
+                advice="Follow and tick each guideline. Photograph the part before it goes in."
             >
                 <Field error={form.errors.checklist}>
                     {guide.checklist.map(({ key, label }) => (
@@ -61,6 +54,13 @@ function CheckForm({ order, guide, onDone }: TaskProps & { guide: PackingGuide }
                     ))}
                 </Field>
                 <LabelButton order={order} />
+            </FormStep>
+            <FormStep
+                number={2}
+                title="Take the photos"
+                advice="The part from every side, then the open box, then the sealed one with its label."
+            >
+                <CheckPhotos slots={form.slots} error={form.errors.photo_paths} onTaken={form.takePhoto} />
             </FormStep>
             <FormStep number={3} title="Weigh and measure" advice="The sealed box, as the carrier will get it.">
                 <ParcelFields form={form} />
