@@ -45,6 +45,7 @@ export function Tabs() {
                 headerRightContainerStyle: { paddingRight: SPACE.sm },
                 tabBarActiveTintColor: colors.brand,
                 tabBarInactiveTintColor: colors.muted,
+                tabBarLabelPosition: 'below-icon',
                 tabBarBadgeStyle: { backgroundColor: colors.primary, color: colors.onBrand },
                 tabBarStyle: { height: BAR_HEIGHT + bottom },
                 tabBarLabelStyle: { ...TYPE.caption, fontSize: 11, marginHorizontal: -SPACE.xs, maxWidth: SIZE.tile }

@@ -4,7 +4,7 @@ import { RADIUS, SHADOW, SIZE, SPACE, type ColorName, type Space, type Tone } fr
 import { makeStyles, useColors } from '../../hooks/useTheme';
 import { joined } from '../../utils/text';
 import { Touch } from './Button';
-import { Column } from './Layout';
+import { TwoLines } from './Layout';
 import { Icon, Text, type IconName } from './Text';
 
 type CardProps = {
@@ -45,16 +45,11 @@ export function Row({ title, detail, icon, color, end, onPress }: RowProps) {
     const content = (
         <>
             {icon && <Icon name={icon} color={color ?? 'brand'} />}
-            <Column gap="none" grow>
+            <TwoLines detail={detail}>
                 <Text variant="strong" color={color}>
                     {title}
                 </Text>
-                {detail ? (
-                    <Text variant="small" color="muted">
-                        {detail}
-                    </Text>
-                ) : null}
-            </Column>
+            </TwoLines>
             {end}
             {onPress && <Icon name="chevron-forward" size={SIZE.iconSmall} />}
         </>

@@ -5,7 +5,7 @@ import { makeStyles } from '../../hooks/useTheme';
 import { joined, type Option } from '../../utils/text';
 import { IconButton, Touch } from './Button';
 import { Field, type FieldProps } from './Field';
-import { Column, Inline } from './Layout';
+import { Inline, TwoLines } from './Layout';
 import { Icon, Text, type IconName } from './Text';
 
 export interface ChoiceProps<Value> {
@@ -118,14 +118,9 @@ function ChoiceRow({ role, label, detail, end, checked, ...props }: ChoiceRowPro
             style={[styles.choiceRow, props.disabled && styles.disabled]}
         >
             <Icon name={MARKS[role][checked ? 1 : 0]} color={checked ? 'brand' : 'outline'} />
-            <Column gap="none" grow>
+            <TwoLines detail={detail}>
                 <Text variant={detail ? 'strong' : 'body'}>{label}</Text>
-                {detail ? (
-                    <Text variant="small" color="muted">
-                        {detail}
-                    </Text>
-                ) : null}
-            </Column>
+            </TwoLines>
             {end && <Text variant="strong">{end}</Text>}
         </Touch>
     );

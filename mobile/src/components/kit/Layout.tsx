@@ -62,3 +62,17 @@ export function Fact({ label, value, strong }: { label: string; value: string; s
         </Inline>
     );
 }
+
+/** A line of text over a quieter one, taking the rest of an `Inline`. */
+export function TwoLines({ detail, children }: { detail?: string | null; children: ReactNode }) {
+    return (
+        <Column gap="none" grow>
+            {children}
+            {detail ? (
+                <Text variant="small" color="muted">
+                    {detail}
+                </Text>
+            ) : null}
+        </Column>
+    );
+}

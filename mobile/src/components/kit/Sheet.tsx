@@ -17,6 +17,17 @@ interface Props {
     tall?: boolean;
 }
 
+export function SheetHeader({ title, onClose }: Pick<Props, 'title' | 'onClose'>) {
+    return (
+        <Inline style={{ padding: SPACE.sm, paddingLeft: SPACE.md }}>
+            <Text role="heading" aria-level={2} variant="heading" grow>
+                {title}
+            </Text>
+            <IconButton label="Close" icon="close" color="muted" onPress={onClose} />
+        </Inline>
+    );
+}
+
 /** A dialog: from the bottom on a phone, in the middle of a wide window. Render it only while it is open. */
 export function Sheet({ title, onClose, children, footer, tall }: Props) {
     const styles = useStyles();
@@ -41,12 +52,7 @@ export function Sheet({ title, onClose, children, footer, tall }: Props) {
                         tall && styles.tall
                     ]}
                 >
-                    <Inline style={styles.header}>
-                        <Text role="heading" aria-level={2} variant="heading" grow>
-                            {title}
-                        </Text>
-                        <IconButton label="Close" icon="close" color="muted" onPress={onClose} />
-                    </Inline>
+                    <SheetHeader title={title} onClose={onClose} />
                     {tall ? children : <FormScroll contentStyle={styles.content}>{children}</FormScroll>}
                     {footer ? (
                         <Column gap="sm" style={styles.content}>
@@ -72,6 +78,5 @@ const useStyles = makeStyles((colors) => ({
     },
     floating: { width: SIZE.dialog, maxHeight: SIZE.readable, marginBottom: SPACE.lg, borderRadius: RADIUS.sheet },
     tall: { flex: 1 },
-    header: { padding: SPACE.sm, paddingLeft: SPACE.md },
     content: { gap: SPACE.md, paddingHorizontal: SPACE.md, paddingBottom: SPACE.md }
 }));

@@ -9,7 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
-import { Column, IconButton, Inline, Text } from '../kit';
+import { Column, SheetHeader } from '../kit';
 
 const SNAP_POINTS = ['96%'];
 
@@ -50,12 +50,7 @@ export function DragSheet({ title, onClose, footer, children }: Props) {
                     handleComponent={Handle}
                     style={[styles.sheet, { marginHorizontal }]}
                 >
-                    <Inline style={styles.header}>
-                        <Text role="heading" aria-level={2} variant="heading" grow>
-                            {title}
-                        </Text>
-                        <IconButton label="Close" icon="close" color="muted" onPress={onClose} />
-                    </Inline>
+                    <SheetHeader title={title} onClose={onClose} />
                     <BottomSheetScrollView keyboardShouldPersistTaps="handled">
                         <Column style={styles.content}>{children}</Column>
                     </BottomSheetScrollView>
@@ -78,7 +73,6 @@ const useStyles = makeStyles((colors) => ({
         borderRadius: RADIUS.pill,
         backgroundColor: colors.outline
     },
-    header: { paddingLeft: SPACE.md, paddingRight: SPACE.sm },
     content: { padding: SPACE.md, paddingTop: SPACE.sm },
     footer: {
         paddingHorizontal: SPACE.md,
