@@ -55,6 +55,15 @@ function addRuns(terms: Set<string>, pieces: readonly Piece[], at: number, unitE
         const isInUnit = end <= unitEnd;
         // The T of "19T 120 links" belongs to the 19.
         if (!isInUnit && isSpaced && run[0]?.gap === 'none' && !isWord(pieces[at - 1]) && !isWord(run[0])) return;
+        // One model does not run on into the next.
+        if (
+            !isInUnit &&
+            isLetters(run[0]) &&
+            run.some(isNumber) &&
+            piece.gap === 'space' &&
+            startsModel(pieces, end - 1)
+        )
+            return;
         const isJoined = isInUnit || (isAllLetters ? run.length === 2 || !isSpaced : isCode);
         if (!isJoined && !isCode && run.length > LONGEST_PHRASE) return;
 

@@ -37,7 +37,10 @@ function cardOf(listing: SearchableListing): SearchCard {
     return { ...part, price_cents, currency, seller_country, photo_url: listingThumbnailUrl(photo_paths[0] ?? '') };
 }
 
-export async function indexListings({ db, exchangeRates }: Reader, listings: SearchableListing[]): Promise<void> {
+export async function indexListings(
+    { db, exchangeRates }: Pick<Reader, 'db' | 'exchangeRates'>,
+    listings: SearchableListing[]
+): Promise<void> {
     if (!listings.length) return;
     const version = indexVersion(exchangeRates);
     const rows = listings.map((listing) => {
