@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { listingAllows, needsReason, type ReviewCase } from '@vintage-parts/contract';
 import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { VERDICTS } from '../../constants/verdicts';
 import { useCommand } from '../../hooks/useCommand';
 import { useOnline } from '../../hooks/useOnline';
@@ -16,6 +17,9 @@ const LOOKS = {
     // Neither side of a dispute is the expected answer.
     dispute: { reject: 'secondary', approve: 'secondary' }
 } as const;
+
+/** With less room than this, the two stack rather than wrap their words. */
+const DISPUTE_BUTTON_WIDTH = 166;
 
 export function DecisionBar({ item, openCase }: { item: ReviewCase; openCase: OpenCase }) {
     const { state, ready, decide } = openCase;
@@ -63,17 +67,17 @@ export function DecisionBar({ item, openCase }: { item: ReviewCase; openCase: Op
                     You cannot decide while you are offline.
                 </Text>
             )}
-            <Inline align="stretch">
+            <Inline wrap>
                 {(['reject', 'approve'] as const).map((verdict) => (
-                    <Button
-                        key={verdict}
-                        grow
-                        label={words[verdict].button}
-                        variant={LOOKS[isDispute ? 'dispute' : 'verdict'][verdict]}
-                        busy={direct.busy && verdict === 'approve'}
-                        disabled={!online || !ready || (direct.busy && verdict === 'reject')}
-                        onPress={() => choose(verdict)}
-                    />
+                    <View key={verdict} style={{ flexGrow: 1, flexBasis: isDispute ? DISPUTE_BUTTON_WIDTH : 0 }}>
+                        <Button
+                            label={words[verdict].button}
+                            variant={LOOKS[isDispute ? 'dispute' : 'verdict'][verdict]}
+                            busy={direct.busy && verdict === 'approve'}
+                            disabled={!online || !ready || (direct.busy && verdict === 'reject')}
+                            onPress={() => choose(verdict)}
+                        />
+                    </View>
                 ))}
             </Inline>
             {asking && (

@@ -46,8 +46,8 @@ export function ListingChanges({ listing, approved }: Props) {
 
 function Side({ name, children }: { name: 'Was' | 'Now'; children: ReactNode }) {
     return (
-        <Inline align="baseline">
-            <Text variant="label" color={name === 'Now' ? 'brand' : 'muted'} style={{ minWidth: 36 }}>
+        <Inline align="flex-start">
+            <Text variant="strong" color={name === 'Now' ? 'brand' : 'muted'} style={{ minWidth: 40 }}>
                 {name}
             </Text>
             <Column grow>{children}</Column>

@@ -4,7 +4,7 @@ import { Column, Text } from '../kit';
 
 export function OrderHeadline({ order }: { order: Order }) {
     const { listing, qty, seller_name, buyer_name, address } = order;
-    const buyer = joined([buyer_name, address && countryName(address.country)], ' in ');
+    const buyer = joined([buyer_name, address && `(${countryName(address.country)})`], ' ');
     return (
         <Column gap="xs">
             <Text role="heading" aria-level={2} variant="title" selectable>

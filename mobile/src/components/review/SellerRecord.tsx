@@ -27,6 +27,7 @@ export function SellerRecord({ seller, title = 'Seller', onRevoked }: Props) {
         await onRevoked();
     });
     const { rating, rating_count } = seller;
+    const hasSold = seller.vetted || seller.approved_listings + seller.rejected_listings > 0;
 
     return (
         <Section title={title}>
@@ -37,15 +38,21 @@ export function SellerRecord({ seller, title = 'Seller', onRevoked }: Props) {
                     detail={joined([seller.country && countryName(seller.country), seller.email])}
                 />
                 <Fact label="Member since" value={formatDate(seller.member_since)} />
-                <Fact
-                    label="Rating"
-                    value={
-                        rating === null ? 'None yet' : `${rating.toFixed(1)} from ${counted(rating_count, 'rating')}`
-                    }
-                />
-                <Fact label="Listings approved" value={String(seller.approved_listings)} />
-                <Fact label="Listings rejected" value={String(seller.rejected_listings)} />
-                <Fact label="Disputes lost" value={String(seller.disputes_lost)} />
+                {hasSold && (
+                    <>
+                        <Fact
+                            label="Rating"
+                            value={
+                                rating === null
+                                    ? 'None yet'
+                                    : `${rating.toFixed(1)} from ${counted(rating_count, 'rating')}`
+                            }
+                        />
+                        <Fact label="Listings approved" value={String(seller.approved_listings)} />
+                        <Fact label="Listings rejected" value={String(seller.rejected_listings)} />
+                        <Fact label="Disputes lost" value={String(seller.disputes_lost)} />
+                    </>
+                )}
                 {seller.recent_decisions.map((decision) => (
                     <Fragment key={decision.id}>
                         <Divider />

@@ -13,10 +13,11 @@ interface Props {
 
 /** One numbered card of a long form. */
 export function FormStep({ number, title, advice, children }: Props) {
+    const styles = useStyles();
     return (
-        <Card gap="md">
+        <Card gap="md" style={styles.card}>
             <Inline gap="md" align="flex-start">
-                <View aria-hidden style={useStyles().number}>
+                <View aria-hidden style={styles.number}>
                     <Text variant="label" color="brand">
                         {number}
                     </Text>
@@ -36,6 +37,8 @@ export function FormStep({ number, title, advice, children }: Props) {
 }
 
 const useStyles = makeStyles((colors) => ({
+    // Leaves room for three photos across on most phones.
+    card: { paddingHorizontal: SPACE.sm + SPACE.xs },
     number: {
         minWidth: SPACE.xl,
         minHeight: SPACE.xl,

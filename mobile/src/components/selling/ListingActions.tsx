@@ -23,7 +23,10 @@ export function ListingActions(props: Props) {
     const [asking, setAsking] = useState<'restock' | 'delete'>();
     const back = <Button label="Back" variant="plain" onPress={() => setAsking(undefined)} />;
     return (
-        <Sheet title={titleOf(props.listing)} onClose={props.onClose}>
+        <Sheet title="Your listing" onClose={props.onClose}>
+            <Text variant="strong" color="muted" numberOfLines={2}>
+                {titleOf(props.listing)}
+            </Text>
             {!asking && <Menu {...props} onAsk={setAsking} />}
             {asking === 'restock' && <Restock {...props} />}
             {asking === 'delete' && <Delete {...props} />}

@@ -1,4 +1,4 @@
-import { formatParcel, formatWeight, type FieldErrors } from '@vintage-parts/contract';
+import { formatWeight, lengthToText, type FieldErrors } from '@vintage-parts/contract';
 import { Platform } from 'react-native';
 import { readParcel, type ParcelText } from '../../utils/parcelForm';
 import { Field, Inline, TextField } from '../kit';
@@ -16,9 +16,15 @@ const WITH_UNITS = {
 
 const hasUnit = (typed: string) => /[a-z"”]/i.test(typed);
 
+/** Pounds seldom make a round number of grams, and "1.36 kg" is easier to check than "1361 g". */
+function echoWeight(grams: number) {
+    const rounded = grams < 1000 ? grams : Math.round(grams / 10) * 10;
+    return `That is ${rounded === grams ? '' : 'about '}${formatWeight(rounded)}.`;
+}
+
 /** A box's weight and sides in the units people use, with what was understood under them. */
 export function ParcelFields({ form: { values, errors, set } }: Props) {
-    const { parcel, complete } = readParcel(values);
+    const { parcel } = readParcel(values);
     const field = (name: keyof ParcelText, label: string, unit: string) => ({
         ...WITH_UNITS,
         label,
@@ -31,6 +37,7 @@ export function ParcelFields({ form: { values, errors, set } }: Props) {
         ['width_mm', 'Width'],
         ['height_mm', 'Height']
     ] as const;
+    const lengths = sides.flatMap(([name]) => parcel[name] ?? []);
     const faulty = sides.filter(([name]) => errors[name]);
     const sideError = faulty[0] && `${faulty.map(([, label]) => label).join(', ')}: ${errors[faulty[0][0]]}`;
 
@@ -39,12 +46,16 @@ export function ParcelFields({ form: { values, errors, set } }: Props) {
             <TextField
                 {...field('weight_g', 'Weight', 'kg')}
                 error={errors.weight_g}
-                hint={parcel.weight_g ? `That is ${formatWeight(parcel.weight_g)}.` : 'In kg, or type g, lb or oz.'}
+                hint={parcel.weight_g ? echoWeight(parcel.weight_g) : 'In kg, or type g, lb or oz.'}
             />
             {/* Three columns are too narrow for a sentence each, so they share one. */}
             <Field
                 error={sideError}
-                hint={complete ? `The parcel is ${formatParcel(complete)}.` : 'In cm, or type mm or in.'}
+                hint={
+                    lengths.length === sides.length
+                        ? `That is ${lengths.map(lengthToText).join(' × ')} cm.`
+                        : 'In cm, or type mm or in.'
+                }
             >
                 <Inline align="flex-start">
                     {sides.map(([name, label]) => (
