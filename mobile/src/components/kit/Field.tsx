@@ -3,6 +3,9 @@ import { Platform, ScrollView, View, type ScrollViewProps, type StyleProp, type 
 import { SPACE } from '../../constants/theme';
 import { Text } from './Text';
 
+/** A browser's keyboard can scroll only what it can focus. */
+export const SCROLLER_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
+
 const RevealContext = createContext<(field: View) => void>(() => undefined);
 
 /** A scroll view that brings the first faulty field into sight when errors appear. */
@@ -29,13 +32,7 @@ export function FormScroll({
     }, []);
 
     return (
-        <ScrollView
-            ref={scroller}
-            keyboardShouldPersistTaps="handled"
-            // A browser's keyboard can scroll only what it can focus.
-            tabIndex={Platform.OS === 'web' ? 0 : undefined}
-            {...props}
-        >
+        <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" tabIndex={SCROLLER_TAB_INDEX} {...props}>
             <View ref={content} collapsable={false} style={contentStyle}>
                 <RevealContext value={reveal}>{children}</RevealContext>
             </View>

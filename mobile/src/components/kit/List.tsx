@@ -4,6 +4,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import type { PagedList } from '../../hooks/usePagedList';
+import { SCROLLER_TAB_INDEX } from './Field';
 import { Column } from './Layout';
 import { ErrorNotice, StaleNotice } from './Notice';
 import { usePullToRefresh } from './Screen';
@@ -38,6 +39,7 @@ export function List<Item extends { id: string }>({ list, renderItem, empty, hea
             onEndReachedThreshold={1.5}
             // New rows arrive at the top, and should be seen there.
             maintainVisibleContentPosition={{ disabled: true }}
+            tabIndex={SCROLLER_TAB_INDEX}
             keyboardShouldPersistTaps="handled"
             // A browser would close the keyboard on any scroll, ours included.
             keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}

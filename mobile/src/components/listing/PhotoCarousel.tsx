@@ -78,7 +78,7 @@ export function PhotoCarousel({ photos }: { photos: { url: string; thumbnail_url
 
 const useStyles = makeStyles((colors) => ({
     frame: { overflow: 'hidden', borderRadius: RADIUS.card, backgroundColor: colors.sunken },
-    slide: { flex: 1, borderRadius: 0 },
+    slide: { flex: 1, borderRadius: 0, userSelect: 'none' },
     counter: {
         position: 'absolute',
         right: SPACE.sm,

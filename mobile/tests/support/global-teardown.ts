@@ -1,0 +1,3 @@
+export default async function stopSandboxes() {
+    await Promise.all(globalThis.sandboxes.map((sandbox) => sandbox.stop()));
+}
