@@ -1,4 +1,5 @@
 import { checkErrors, type CheckInput, type Order, type PackingGuide, type Parcel } from '@vintage-parts/contract';
+import { checkDraftNames, discardCheckDraft } from '../services/checkDraft';
 import { shipping } from '../services/orders';
 import { parcelToText, readParcel, type ParcelText } from '../utils/parcelForm';
 import { useCheckPhotos } from './useCheckPhotos';
@@ -12,7 +13,7 @@ const UNMEASURED = { weight_g: null, length_mm: null, width_mm: null, height_mm:
 
 /** The pre-shipment check, which the device keeps as it is filled in until the server has accepted it. */
 export function useCheckForm(order: Order, guide: PackingGuide, onSubmitted: (order: Order) => void) {
-    const [draft, keepDraft] = useStored<Answers>(`check answers ${order.id}`);
+    const [draft, keepDraft] = useStored<Answers>(checkDraftNames(order.id).answers);
     const photos = useCheckPhotos(order, guide);
     const inputOf = (answers: Answers, photo_paths: string[]): CheckInput => ({
         // Validation refuses a missing measure before anything is sent.
@@ -35,8 +36,7 @@ export function useCheckForm(order: Order, guide: PackingGuide, onSubmitted: (or
         }),
         async onSubmit(answers) {
             onSubmitted(await shipping.submitCheck(order.id, inputOf(answers, await photos.sendAll())));
-            keepDraft(undefined);
-            photos.discard();
+            discardCheckDraft(order.id);
         }
     });
 

@@ -2,6 +2,7 @@ import type { Order, PackingGuide } from '@vintage-parts/contract';
 import { useRef, useState } from 'react';
 import { accountStore } from '../services/accountStore';
 import { toApiError, type ApiError } from '../services/ApiError';
+import { checkDraftNames } from '../services/checkDraft';
 import { uploadFile } from '../services/uploads';
 import { useStored } from './useStored';
 
@@ -18,7 +19,7 @@ export type PhotoSlot = PackingGuide['photos'][number] & Partial<Shot> & { error
  * Those of a rejected check stand until they are retaken.
  */
 export function useCheckPhotos(order: Order, guide: PackingGuide) {
-    const name = `check photos ${order.id}`;
+    const name = checkDraftNames(order.id).photos;
     const [shots, setShots] = useStored<Record<string, Shot>>(name);
     const [errors, setErrors] = useState<Record<string, ApiError | undefined>>({});
     const uploads = useRef(new Map<string, Promise<string>>());
@@ -57,7 +58,6 @@ export function useCheckPhotos(order: Order, guide: PackingGuide) {
             void upload(key, uri);
         },
         /** The paths in the guide's order, after sending whatever the server does not have yet. */
-        sendAll: () => Promise.all(slots.map(async ({ key, uri, path }) => path ?? (uri ? upload(key, uri) : ''))),
-        discard: () => setShots(undefined)
+        sendAll: () => Promise.all(slots.map(async ({ key, uri, path }) => path ?? (uri ? upload(key, uri) : '')))
     };
 }

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { discardCheckDraft } from '../services/checkDraft';
 import { openPayment } from '../services/openPayment';
 import { orders } from '../services/orders';
 import { useResource } from './useResource';
@@ -19,10 +20,13 @@ export function useOrder(id: string, pollMs = ORDER_POLL_MS) {
     const charging = unpaid && (data.payment?.state === 'confirming' || data.payment?.state === 'action_required');
     if (charging !== watchingCharge) setWatchingCharge(charging);
 
+    // What the device keeps for a step goes once the order is past it.
+    const nothingToCheck = data?.actions.includes('submit_check') === false;
     const nothingToPay = data ? !unpaid : error?.code === 'not_found';
     useEffect(() => {
         if (nothingToPay) openPayment.forget(id);
-    }, [id, nothingToPay]);
+        if (nothingToCheck) discardCheckDraft(id);
+    }, [id, nothingToPay, nothingToCheck]);
 
     return resource;
 }

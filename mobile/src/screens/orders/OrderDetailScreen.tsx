@@ -64,7 +64,7 @@ function OrderView({ order, resource }: { order: Order; resource: Resource<Order
             )}
             <DeliverySection order={order} />
             <OrderRecords order={order} />
-            <ErrorNotice error={cancel.error} onRetry={cancel.run} />
+            {order.status !== 'cancelled' && <ErrorNotice error={cancel.error} onRetry={cancel.run} />}
             {order.actions.some((step) => step === 'cancel' || step === 'abandon') && (
                 <Button label="Cancel order" variant="danger" needsServer busy={cancel.busy} onPress={cancel.run} />
             )}
