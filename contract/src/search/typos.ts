@@ -31,11 +31,18 @@ export function wordsOneTypoFrom(word: string): string[] {
     for (const [head, tail] of splits) for (const letter of alphabet) words.add(head + letter + tail.slice(1));
     words.delete(word);
     // One letter off FXRS is another motorcycle, while one letter off "cltch" is a clutch.
-    const others = hasVowel(word) ? [...words].filter((other) => other.length > 3 && !isWrittenWord(other)) : [];
+    const isCode = !hasVowel(word);
+    const [written, others]: [string[], string[]] = [[], []];
+    for (const other of words) {
+        if (isWrittenWord(other)) written.push(other);
+        else if (!isCode && other.length > 3) others.push(other);
+    }
     // The vocabulary's spellings go first, so that "lucaz" becomes "lucas" although "luca" would find the same.
-    return [...[...words].filter(isWrittenWord), ...others];
+    return [...written, ...others];
 }
 
 /** The terms by which a whole word finds listings. */
-export const wordTerms = (field: TextField, word: string): string[] =>
-    termsMeaning(singular(word)).map((term) => fieldTerm(field, term));
+export const wordTerms = (field: TextField, word: string): readonly string[] => {
+    const terms = termsMeaning(singular(word));
+    return field === 'q' ? terms : terms.map((term) => fieldTerm(field, term));
+};

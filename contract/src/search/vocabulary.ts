@@ -2,13 +2,15 @@ import { hasVowel, isFiller, isLetters, joined, keyOf, piecesOf, singular, type 
 import sections from './vocabulary.json';
 
 export const LONGEST_PHRASE = 4;
+const SHORTEST_START = 4;
 
 const namesOf = (entry: string) => entry.split(',').map(piecesOf);
 
 /** Each name, with the terms that it shares with its synonyms. A name in two entries does not link the others. */
 const meanings = new Map<string, string[]>();
 const writtenWords = new Set<string>();
-const spellings: { text: string; firstWord: string; key: string }[] = [];
+/** Each name under its first letters. */
+const spellings = new Map<string, { text: string; firstWord: string; key: string }[]>();
 
 for (const names of Object.values(sections).flat().map(namesOf)) {
     const keys = [...new Set(names.map(keyOf))];
@@ -17,7 +19,9 @@ for (const names of Object.values(sections).flat().map(namesOf)) {
     }
     for (const name of names) {
         for (const { text } of name) if (text.length > 2) writtenWords.add(text);
-        spellings.push({ text: joined(name), firstWord: name[1] ? joined(name.slice(0, 1)) : '', key: keyOf(name) });
+        const spelling = { text: joined(name), firstWord: name[1] ? joined(name.slice(0, 1)) : '', key: keyOf(name) };
+        const start = spelling.text.slice(0, SHORTEST_START);
+        spellings.set(start, [...(spellings.get(start) ?? []), spelling]);
     }
 }
 
@@ -35,8 +39,8 @@ export const termsMeaning = (key: string): readonly string[] => (sharedTerms(key
 
 /** The terms of the names that begin this way. "mudgu" leads to fender, but "cap" does not lead to condenser. */
 export function termsCompleting(start: string): string[] {
-    if (start.length < 4 || isKnownWord(singular(start))) return [];
-    return spellings
+    if (start.length < SHORTEST_START || isKnownWord(singular(start))) return [];
+    return (spellings.get(start.slice(0, SHORTEST_START)) ?? [])
         .filter(({ text, firstWord }) => text.startsWith(start) && start.length > firstWord.length)
         .flatMap(({ key }) => termsMeaning(key));
 }

@@ -44,8 +44,7 @@ async function inUse<Choice>(
         listings = terms.map((clause) => Math.max(...clause.map((term) => counts.get(term) ?? 0)));
     }
     return choices
-        .map((choice, i) => ({ choice, listings: listings[i] ?? 0, meaning: terms[i] }))
-        .filter((found) => found.listings > 0)
+        .flatMap((choice, i) => (listings[i] ? [{ choice, listings: listings[i], meaning: terms[i] }] : []))
         .filter(({ meaning }, i, all) => all.findIndex((other) => `${other.meaning}` === `${meaning}`) === i)
         .sort((a, b) => b.listings - a.listings)
         .map(({ choice }) => choice);

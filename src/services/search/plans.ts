@@ -1,6 +1,6 @@
 import type { Clause, SearchCriteria, SearchSort } from '@vintage-parts/contract';
 import type { Axis, Position } from './axes';
-import { clausesMet, listingsMeeting, type Sample } from './sample';
+import { clausesMet, listingsMeeting, placesWithin, type Sample } from './sample';
 
 /** One page's worth of searching. */
 export interface Search {
@@ -36,7 +36,7 @@ export const axisOf = (sort: SearchSort): Axis => (sort === 'newest' ? 'seq' : '
 
 function indexedClauses(clauses: Clause[], sample: Sample | undefined): Clause[] {
     if (!sample) return clauses.slice(0, MOST_INDEXED_CLAUSES);
-    const broad = sample.rows.length * sample.weight * BROAD_SHARE;
+    const broad = sample.size * sample.weight * BROAD_SHARE;
     return clauses
         .map((clause) => ({ clause, listings: listingsMeeting(sample, clause) }))
         .sort((a, b) => a.listings - b.listings)
@@ -46,24 +46,29 @@ function indexedClauses(clauses: Clause[], sample: Sample | undefined): Clause[]
 
 /** The sample's first matches in sorted order, each with the number of listings that a walk would pass to reach it. */
 function matchesAhead(sample: Sample, { criteria, sort, after }: Search, most: number) {
-    const axis = axisOf(sort);
-    const [order, direction] = [sample.order[axis], sort === 'price_asc' ? 1 : -1];
-    const met = clausesMet(sample, criteria.clauses);
+    const { clauses, price } = criteria;
+    const [axis, isAscending] = [axisOf(sort), sort === 'price_asc'];
+    const { min, max } = axis === 'price' ? price : { min: 0, max: Infinity };
+    const from = after?.[axis] ?? (isAscending ? min : max);
+    const { start, end } = placesWithin(sample, axis, isAscending ? from : min, isAscending ? max : from);
+    const { rows, values } = sample.sorted[axis];
+    const met = clausesMet(sample, clauses);
+
     const matches: { value: number; passed: number }[] = [];
-    for (let i = 0, passed = 0; i < order.length && matches.length < most; i++) {
-        const n = order[direction > 0 ? i : order.length - 1 - i] ?? 0;
-        const row = sample.rows[n];
-        if (!row || (after && (row[axis] - after[axis]) * direction < 0)) continue;
-        const isAffordable = row.price >= criteria.price.min && row.price <= criteria.price.max;
-        if (isAffordable || axis === 'seq') passed += sample.weight;
-        if (isAffordable && met[n] === criteria.clauses.length) matches.push({ value: row[axis], passed });
+    for (let passed = 1; passed <= end - start; passed++) {
+        const place = isAscending ? start + passed - 1 : end - passed;
+        const row = rows[place] ?? 0;
+        if (met[row] !== clauses.length) continue;
+        const cost = sample.prices[row] ?? 0;
+        if (cost < price.min || cost > price.max) continue;
+        if (matches.push({ value: values[place] ?? 0, passed: passed * sample.weight }) === most) break;
     }
     return matches;
 }
 
-function shareWithin({ rows }: Sample, { min, max }: SearchCriteria['price']): number {
-    if (min === 0 && max === Number.MAX_SAFE_INTEGER) return 1;
-    return rows.reduce((count, { price }) => count + Number(price >= min && price <= max), 0) / rows.length;
+function shareWithin(sample: Sample, { min, max }: SearchCriteria['price']): number {
+    const { start, end } = placesWithin(sample, 'price', min, max);
+    return (end - start) / sample.size;
 }
 
 export function planSearch(search: Search, sample: Sample | undefined): Plan {
@@ -74,7 +79,7 @@ export function planSearch(search: Search, sample: Sample | undefined): Plan {
     if (!clauses.length && (search.sort !== 'newest' || boundsShare > 0.05)) {
         return plan({ method: 'walk', rows: Infinity });
     }
-    if (!sample) return plan({ method: 'gather' });
+    if (!sample || indexed.some((clause) => !listingsMeeting(sample, clause))) return plan({ method: 'gather' });
 
     // A window that holds this many of the sample's matches very likely holds a page.
     const enough = Math.ceil((2 * search.limit) / sample.weight) + 2;

@@ -11,9 +11,11 @@ import type { Axis, Position } from './axes';
 export interface Sample {
     /** How many listings each of these stands for. */
     weight: number;
-    rows: Position[];
-    /** Row numbers, in ascending order of each axis. */
-    order: Record<Axis, Uint16Array>;
+    size: number;
+    /** Each row's price, by row number. */
+    prices: Float64Array;
+    /** The row numbers in ascending order of each axis, and their values on it. */
+    sorted: Record<Axis, { rows: Uint16Array; values: Float64Array }>;
     /** The numbers of the rows that have each term. Terms that only one row has are left out. */
     rowsWith: Map<string, Uint16Array>;
 }
@@ -23,6 +25,7 @@ const SAMPLE_SIZE = 16_000;
 const SMALL_CATALOGUE = 1000;
 const LIFETIME_MS = 3_600_000;
 
+const NO_ROWS = new Uint16Array();
 const samples = new WeakMap<Database, { sample: Sample; lastSeq: number; drawnAt: number }>();
 
 export const currentSample = ({ db }: Reader): Sample | undefined => samples.get(db)?.sample;
@@ -51,19 +54,20 @@ export async function drawSample({ db }: Reader, share: number): Promise<Sample>
         if (term === null) rows = JSON.parse(numbers);
         else rowsWith.set(term, Uint16Array.from(JSON.parse(numbers)));
     }
-    const orderBy = (axis: Axis) =>
-        Uint16Array.from(
-            [...rows.entries()].sort(([, a], [, b]) => a[axis] - b[axis] || a.seq - b.seq),
-            ([n]) => n
-        );
-    return { weight: 1 / share, rows, order: { seq: orderBy('seq'), price: orderBy('price') }, rowsWith };
+    const sortedBy = (axis: Axis) => {
+        const order = [...rows.entries()].sort(([, a], [, b]) => a[axis] - b[axis]);
+        return { rows: Uint16Array.from(order, ([n]) => n), values: Float64Array.from(order, ([, row]) => row[axis]) };
+    };
+    const prices = Float64Array.from(rows, ({ price }) => price);
+    const sorted = { seq: sortedBy('seq'), price: sortedBy('price') };
+    return { weight: 1 / share, size: rows.length, prices, sorted, rowsWith };
 }
 
 /** Draws a new sample each hour, and sooner when the catalogue has grown by a tenth. */
 export async function maintainSearch(ctx: Reader): Promise<void> {
     const [old, seq] = [samples.get(ctx.db), await lastSeq(ctx)];
     if (seq < SMALL_CATALOGUE) return;
-    if (old && seq < old.lastSeq + (old.sample.rows.length * old.sample.weight) / 10) {
+    if (old && seq < old.lastSeq + (old.sample.size * old.sample.weight) / 10) {
         if (Date.now() - old.drawnAt < LIFETIME_MS) return;
     }
     const { listings } = await ctx.db
@@ -78,11 +82,32 @@ export async function maintainSearch(ctx: Reader): Promise<void> {
 export const listingsMeeting = ({ rowsWith, weight }: Sample, clause: Clause): number =>
     clause.reduce((most, term) => Math.max(most, rowsWith.get(term)?.length ?? 0), 0) * weight;
 
+/** The places in an axis's order, from `start` up to `end`, of the rows whose values lie within the bounds. */
+export function placesWithin({ sorted }: Sample, axis: Axis, min: number, max: number): { start: number; end: number } {
+    const { values } = sorted[axis];
+    const countBelow = (bound: number) => {
+        let [low, high] = [0, values.length];
+        while (low < high) {
+            const middle = (low + high) >> 1;
+            if ((values[middle] ?? bound) < bound) low = middle + 1;
+            else high = middle;
+        }
+        return low;
+    };
+    return { start: countBelow(min), end: countBelow(max + 1) };
+}
+
 /** For each row of the sample, how many of the clauses it meets before it fails one. */
-export function clausesMet({ rows, rowsWith }: Sample, clauses: readonly Clause[]): Uint16Array {
-    const met = new Uint16Array(rows.length);
+export function clausesMet({ size, rowsWith }: Sample, clauses: readonly Clause[]): Uint16Array {
+    const met = new Uint16Array(size);
     for (const [i, clause] of clauses.entries()) {
-        for (const term of clause) for (const row of rowsWith.get(term) ?? []) if (met[row] === i) met[row] = i + 1;
+        for (const term of clause) {
+            const rows = rowsWith.get(term) ?? NO_ROWS;
+            for (let at = 0; at < rows.length; at++) {
+                const row = rows[at] ?? 0;
+                if (met[row] === i) met[row] = i + 1;
+            }
+        }
     }
     return met;
 }
