@@ -36,6 +36,19 @@ test('Acceptance check 11: Sold-out race', async ({ market, openAs }) => {
     await expect.poll(async () => (await stage.order(buyers[loser], orders[loser])).status).toBe('cancelled');
 });
 
+test('a buyer is told when someone is still paying for the last one', async ({ market, openAs }) => {
+    const stage = backstage(market);
+    const { buyer, listing } = await stage.partOnSale();
+    const rival = await market.buyer();
+    await stage.pay(rival, await stage.placeOrder(rival, listing), 'sandbox_action');
+    const app = await openAs(buyer, `/checkout/${listing.id}`);
+    await app.tap('Pay');
+    await app.tap('Pay $125.00');
+    await app.sees('Someone is still paying');
+    await expect(app.control('Try again: pay $125.00')).toBeEnabled();
+    expect(await stage.moneyMoved(...(await stage.ordersOf(buyer)))).toEqual([]);
+});
+
 test('a payment on the gateway’s own page is picked up again after a restart', async ({ market, openAs }) => {
     const { buyer, listing } = await backstage(market).partOnSale();
     const app = await openAs(buyer, `/checkout/${listing.id}`);

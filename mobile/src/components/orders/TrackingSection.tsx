@@ -1,4 +1,5 @@
 import type { TrackingEvent } from '@vintage-parts/contract';
+import { useOnline } from '../../hooks/useOnline';
 import type { Resource } from '../../hooks/useResource';
 import { Card, Column, Divider, Notice, Section, Spinner, Text } from '../kit';
 import { TrackingEvents } from './TrackingEvents';
@@ -10,6 +11,7 @@ interface Props {
 }
 
 export function TrackingSection({ carrier, number, events: { data, error, refresh, refreshing } }: Props) {
+    const stale = !useOnline() || error;
     return (
         <Section title="Tracking">
             <Card gap="md">
@@ -22,11 +24,11 @@ export function TrackingSection({ carrier, number, events: { data, error, refres
                     </Text>
                 </Column>
                 <Divider />
-                {error && (
+                {stale && (
                     <Notice
                         tone="warning"
                         title="Couldn't refresh the tracking"
-                        message={data ? 'These are the last known events.' : error.message}
+                        message={data ? 'These are the last known events.' : (error?.message ?? 'You are offline.')}
                         action={{
                             label: 'Try again',
                             spokenLabel: 'Refresh the tracking',
@@ -36,7 +38,7 @@ export function TrackingSection({ carrier, number, events: { data, error, refres
                         }}
                     />
                 )}
-                {data ? <TrackingEvents events={data} /> : !error && <Spinner label="Loading the tracking" />}
+                {data ? <TrackingEvents events={data} /> : !stale && <Spinner label="Loading the tracking" />}
             </Card>
         </Section>
     );
