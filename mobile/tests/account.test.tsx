@@ -58,9 +58,6 @@ test('signing in follows the link that was opened, and lasts until the server en
     await control('Search parts');
     const [token] = device.keychain.values();
     await market.call({ token }, 'POST /auth/sign-out');
-        method: 'POST',
-        headers: { Authorization: `Bearer ${token}` }
-    });
     await foreground();
     await sees(/Your session has ended/);
 });

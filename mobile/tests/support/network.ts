@@ -10,7 +10,10 @@ export const sandboxUrl = process.env.SANDBOX_URLS.split(' ')[Number(process.env
 export const network = { connected: true, intercept: undefined };
 
 export function fakeNetwork() {
-    const { fetch, FormData } = globalThis;
+    const { fetch: nodeFetch, FormData } = globalThis;
+    // Compiling the app blocks a worker for longer than the server keeps an idle connection, so none is reused.
+    const fetch = (url, init) =>
+        nodeFetch(url, { ...init, headers: [...new Headers(init?.headers), ['Connection', 'close']] });
 
     globalThis.fetch = async (input, init) => {
         const url = String(input);
