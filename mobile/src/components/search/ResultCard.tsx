@@ -41,8 +41,8 @@ export const ResultCard = memo(function ResultCard({ card, rates, ownCurrency, o
                     </Text>
                 </Column>
                 <Column gap="none">
-                    <Inline wrap gap="none" align="baseline" style={styles.price}>
-                        <Text variant="heading" color="brand">
+                    <Inline wrap gap="none" align="baseline">
+                        <Text variant="heading" color="brand" style={styles.price}>
                             {price}
                         </Text>
                         {about && (
@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     card: { flexDirection: 'row', gap: SPACE.sm + SPACE.xs, padding: SPACE.sm },
     photo: { width: '34%', maxWidth: SIZE.tile + SPACE.lg, aspectRatio: 1, alignSelf: 'flex-start' },
     text: { justifyContent: 'space-between', paddingVertical: 2 },
-    price: { columnGap: SPACE.sm }
+    price: { marginRight: SPACE.sm }
 });
