@@ -6,6 +6,7 @@ import {
     isTight,
     isWord,
     isYear,
+    joined,
     keyOf,
     pairsOf,
     piecesOf,
@@ -32,7 +33,9 @@ const continuesNumber = (piece?: Piece) => isTight(piece) && !isWord(piece) && !
 function isWholeNumber(pieces: readonly Piece[], at: number, end: number): boolean {
     const [first, next] = [pieces[at], pieces[end]];
     if (continuesNumber(first) && !isLetters(pieces[at - 1])) return false;
-    return !continuesNumber(next) && !(isNumber(next) && next.gap === 'space' && next.text.length <= 3);
+    // A short number after a space is one more group, unless the other groups are parted by marks.
+    const isGroup = isNumber(next) && next.gap === 'space' && next.text.length <= 3 && pieces[end - 1]?.gap !== 'mark';
+    return !continuesNumber(next) && !isGroup;
 }
 
 /** Whether the piece at `at` only looks like a year, being a later group of a part number such as 70-1972. */
@@ -107,7 +110,7 @@ export function addWholeTerms(terms: Set<string>, pieces: readonly Piece[], kind
                 terms.add(singular(withoutDigraphs(piece.text)));
                 if (isModelLetters(piece) && !hasOwnNumber(pieces, at)) terms.add(looseTerm(piece.text));
                 const modern = kind !== 'name' && modernTriumphNumber(pieces, at, kind === 'part_number');
-                if (modern) terms.add(modern);
+                if (modern) terms.add(modern).add(modern + joined(pieces.slice(at + 2, unit.end)));
             } else if (kind !== 'part_number') {
                 for (const model of modelsListedAt(pieces, at)) terms.add(model);
                 const years = yearsAt(pieces, at);

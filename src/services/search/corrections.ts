@@ -4,7 +4,6 @@ import {
     suffixTerm,
     wordsOneTypoFrom,
     wordTerms,
-    type Completion,
     type DoubtfulWord,
     type SearchFilters,
     type TextField
@@ -12,12 +11,6 @@ import {
 import { sql } from 'kysely';
 import type { Reader } from '../kernel';
 import { currentSample, listingsMeeting } from './sample';
-
-/** One way to understand what was typed. */
-export interface Reading {
-    filters: SearchFilters;
-    completion: Completion;
-}
 
 type Typo = DoubtfulWord & { field: TextField };
 
@@ -84,11 +77,8 @@ export async function corrections(ctx: Reader, filters: SearchFilters): Promise<
     return mended;
 }
 
-/** What else to try when the filters as typed find nothing. It depends on no cursor, so every page reads them alike. */
-export async function otherReadings(ctx: Reader, filters: SearchFilters): Promise<Reading[]> {
-    const variant = suffixTerm(filters.q ?? '');
-    const completion = variant && (await isUnused(ctx, [variant])) ? 'suffix' : 'word';
-    const mended = await corrections(ctx, filters);
-    const readings = mended.length || completion === 'word' ? mended : [filters];
-    return readings.map((reading) => ({ filters: reading, completion }));
+/** Whether the query ends in letters that could name a variant of its model, but that no listing has as one. */
+export async function endsInUnusedVariant(ctx: Reader, { q = '' }: SearchFilters): Promise<boolean> {
+    const variant = suffixTerm(q);
+    return variant !== null && isUnused(ctx, [variant]);
 }

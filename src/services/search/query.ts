@@ -1,6 +1,7 @@
 import {
     searchCriteria,
     searchErrors,
+    type Completion,
     type PageQuery,
     type SearchFilters,
     type SearchResults
@@ -8,31 +9,30 @@ import {
 import { z } from 'zod';
 import { assertValid, mapPage, pageOf, pageSize, readCursor, type Reader } from '../kernel';
 import { offeredCurrencies } from '../rates';
-import { otherReadings, type Reading } from './corrections';
-import { findHits } from './statements';
+import { corrections, endsInUnusedVariant } from './corrections';
+import { findHits, type Hit } from './statements';
 
 const CURSOR = z.tuple([z.int().min(0), z.int().min(0)]).transform(([seq, price]) => ({ seq, price }));
 
 export async function searchListings(ctx: Reader, query: SearchFilters & PageQuery): Promise<SearchResults> {
     assertValid(searchErrors(query, offeredCurrencies(ctx)));
     const page = { sort: query.sort ?? 'newest', after: readCursor(query, CURSOR), limit: pageSize(query) + 1 };
-    const find = ({ filters, completion }: Reading) =>
+    const find = (filters: SearchFilters, completion: Completion) =>
         findHits(ctx, { ...page, criteria: searchCriteria(filters, ctx.exchangeRates, completion) });
-
-    let hits = await find({ filters: query, completion: 'word' });
-    const readings = hits.length ? [] : await otherReadings(ctx, query);
-    let searched = readings[0]?.filters ?? query;
-    for (const reading of readings) {
-        hits = await find(reading);
-        if (!hits.length) continue;
-        searched = reading.filters;
-        break;
-    }
-    return {
+    const reply = (hits: Hit[], { q }: SearchFilters): SearchResults => ({
         ...mapPage(
             pageOf(hits, query, ({ seq, price }) => [seq, price]),
             ({ card }) => card
         ),
-        corrected_query: searched.q === query.q ? null : (searched.q ?? null)
-    };
+        corrected_query: q === query.q ? null : (q ?? null)
+    });
+
+    // No reading depends on the cursor, so every page of a search reads it alike.
+    const [likeliest = query, ...others] = await corrections(ctx, query);
+    for (const filters of [likeliest, ...others]) {
+        let hits = await find(filters, 'word');
+        if (!hits.length && (await endsInUnusedVariant(ctx, filters))) hits = await find(filters, 'suffix');
+        if (hits.length) return reply(hits, filters);
+    }
+    return reply([], likeliest);
 }
