@@ -63,8 +63,8 @@ test('the whole path, from signing up to the seller being paid', async ({ market
     });
 
     await test.step('a part is listed with photos and approved', async () => {
-        await seller.page.goto('/my-listings');
-        await seller.seesNo('View application');
+        await seller.page.reload();
+        await seller.sees('Approved');
         await seller.tap('New listing');
         await seller.attach('Add photos', await Promise.all(['navy', 'olive'].map(photo)));
         await seller.choose('Category', 'Engine');
