@@ -1,6 +1,6 @@
 import type { Clause, SearchCriteria, SearchSort } from '@vintage-parts/contract';
 import type { Axis, Position } from './axes';
-import { clausesMet, listingsMeeting, placesWithin, type Sample } from './sample';
+import { listingsMeeting, placesWithin, tryClauses, type Sample } from './sample';
 
 /** One page's worth of searching. */
 export interface Search {
@@ -27,32 +27,34 @@ export interface Plan {
 }
 
 // Set by profiling with `npm run bench -- search`.
-const LONGEST_WALK = 300;
-const FEW_MATCHES = 250;
-const MOST_INDEXED_CLAUSES = 4;
-const BROAD_SHARE = 0.3;
+const LONGEST_WALK = 600;
+const FEW_MATCHES = 100;
+const MOST_INDEXED_CLAUSES = 5;
+const BROAD_SHARE = 0.4;
+const STEPS_PER_ROW_READ = 25;
 
 export const axisOf = (sort: SearchSort): Axis => (sort === 'newest' ? 'seq' : 'price');
 
-function indexedClauses(clauses: Clause[], sample: Sample | undefined): Clause[] {
-    if (!sample) return clauses.slice(0, MOST_INDEXED_CLAUSES);
-    const broad = sample.size * sample.weight * BROAD_SHARE;
-    return clauses
-        .map((clause) => ({ clause, listings: listingsMeeting(sample, clause) }))
-        .sort((a, b) => a.listings - b.listings)
-        .filter(({ listings }, rank) => rank === 0 || (rank < MOST_INDEXED_CLAUSES && listings < broad))
-        .map(({ clause }) => clause);
+/**
+ * Each clause that GIN is asked for costs a step for every listing of the rarest one, and saves reading the rows that
+ * it rules out. Within a window there are few rows to save, so only a narrow clause is worth it.
+ */
+function indexedClauses(rarestFirst: Clause[], left: number[], isWindowed: boolean): Clause[] {
+    const isWorthIt = (before: number, after: number) =>
+        isWindowed ? after < before * BROAD_SHARE : (before - after) * STEPS_PER_ROW_READ > (left[0] ?? 0);
+    return rarestFirst
+        .filter((_, i) => isWorthIt(left[i - 1] ?? Infinity, left[i] ?? 0))
+        .slice(0, MOST_INDEXED_CLAUSES);
 }
 
 /** The sample's first matches in sorted order, each with the number of listings that a walk would pass to reach it. */
-function matchesAhead(sample: Sample, { criteria, sort, after }: Search, most: number) {
+function matchesAhead(sample: Sample, met: Uint16Array, { criteria, sort, after }: Search, most: number) {
     const { clauses, price } = criteria;
     const [axis, isAscending] = [axisOf(sort), sort === 'price_asc'];
     const { min, max } = axis === 'price' ? price : { min: 0, max: Infinity };
     const from = after?.[axis] ?? (isAscending ? min : max);
     const { start, end } = placesWithin(sample, axis, isAscending ? from : min, isAscending ? max : from);
     const { rows, values } = sample.sorted[axis];
-    const met = clausesMet(sample, clauses);
 
     const matches: { value: number; passed: number }[] = [];
     for (let passed = 1; passed <= end - start; passed++) {
@@ -63,7 +65,11 @@ function matchesAhead(sample: Sample, { criteria, sort, after }: Search, most: n
         if (cost < price.min || cost > price.max) continue;
         if (matches.push({ value: values[place] ?? 0, passed: passed * sample.weight }) === most) break;
     }
-    return matches;
+    const valueAt = (passed: number) => {
+        const places = Math.floor(passed / sample.weight);
+        return values[isAscending ? start + places : end - 1 - places];
+    };
+    return { matches, valueAt };
 }
 
 function shareWithin(sample: Sample, { min, max }: SearchCriteria['price']): number {
@@ -73,22 +79,32 @@ function shareWithin(sample: Sample, { min, max }: SearchCriteria['price']): num
 
 export function planSearch(search: Search, sample: Sample | undefined): Plan {
     const { clauses, price } = search.criteria;
-    const indexed = indexedClauses(clauses, sample);
     const boundsShare = sample ? shareWithin(sample, price) : 1;
+    let indexed = clauses.slice(0, MOST_INDEXED_CLAUSES);
     const plan = (...steps: Step[]): Plan => ({ indexed, boundsIndexed: boundsShare < BROAD_SHARE, steps });
     if (!clauses.length && (search.sort !== 'newest' || boundsShare > 0.05)) {
         return plan({ method: 'walk', rows: Infinity });
     }
-    if (!sample || indexed.some((clause) => !listingsMeeting(sample, clause))) return plan({ method: 'gather' });
+    if (!sample) return plan({ method: 'gather' });
+
+    const rarestFirst = clauses.toSorted((a, b) => listingsMeeting(sample, a) - listingsMeeting(sample, b));
+    const { met, left } = tryClauses(sample, rarestFirst);
+    indexed = indexedClauses(rarestFirst, left, false);
+    if (left.at(-1) === 0) return plan({ method: 'gather' });
 
     // A window that holds this many of the sample's matches very likely holds a page.
     const enough = Math.ceil((2 * search.limit) / sample.weight) + 2;
     const few = Math.max(enough, Math.ceil(FEW_MATCHES / sample.weight));
-    const matches = matchesAhead(sample, search, Math.max(few, 4 * enough) + 1);
+    const { matches, valueAt } = matchesAhead(sample, met, search, Math.max(few, 4 * enough) + 1);
     const [near, far] = [matches[enough - 1], matches[4 * enough]];
     if (!near || matches.length <= few) return plan({ method: 'gather' });
 
-    const windows = [near, ...(far ? [far] : [])].map(({ value }): Step => ({ method: 'gather', until: value }));
+    indexed = indexedClauses(rarestFirst, left, true);
+    // In a large catalogue those few stand for many pages, so a part of their window is tried first.
+    const part = (4 * search.limit) / (enough * sample.weight);
+    const windows = [part < 0.6 ? valueAt(near.passed * part) : undefined, near.value, far?.value]
+        .filter((until) => until !== undefined)
+        .map((until): Step => ({ method: 'gather', until }));
     const { passed } = far ?? near;
     const walk = (search.limit * passed) / ((far ? 4 * enough : enough) * sample.weight);
     const walks: Step[] = walk <= LONGEST_WALK ? [{ method: 'walk', rows: Math.ceil(3 * walk) + LONGEST_WALK }] : [];

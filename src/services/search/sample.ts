@@ -97,17 +97,22 @@ export function placesWithin({ sorted }: Sample, axis: Axis, min: number, max: n
     return { start: countBelow(min), end: countBelow(max + 1) };
 }
 
-/** For each row of the sample, how many of the clauses it meets before it fails one. */
-export function clausesMet({ size, rowsWith }: Sample, clauses: readonly Clause[]): Uint16Array {
+/** How many of the clauses each row meets before it fails one, and how many rows are left after each clause. */
+export function tryClauses({ size, rowsWith }: Sample, clauses: readonly Clause[]) {
     const met = new Uint16Array(size);
+    const left: number[] = [];
     for (const [i, clause] of clauses.entries()) {
+        let count = 0;
         for (const term of clause) {
             const rows = rowsWith.get(term) ?? NO_ROWS;
             for (let at = 0; at < rows.length; at++) {
                 const row = rows[at] ?? 0;
-                if (met[row] === i) met[row] = i + 1;
+                if (met[row] !== i) continue;
+                met[row] = i + 1;
+                count++;
             }
         }
+        left.push(count);
     }
-    return met;
+    return { met, left };
 }
