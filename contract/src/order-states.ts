@@ -27,7 +27,7 @@ export interface OrderFacts {
     created_at: Timestamp;
     paid_at: Timestamp | null;
     escrow_deadline: Timestamp | null;
-    /** When we first heard that the forwarder had the parcel. */
+    /** The earliest time at which the forwarder is known to have had the parcel. */
     collected_at: Timestamp | null;
     /** When we first heard that it was delivered. */
     delivered_at: Timestamp | null;
@@ -51,6 +51,9 @@ interface StepRule {
 }
 
 const after = (time: Timestamp | null, hours: number) => time && hoursAfter(time, hours);
+
+/** The end of the seller's time to ship. */
+export const shipBy = (order: Pick<OrderFacts, 'paid_at'>): Timestamp | null => after(order.paid_at, ORDER_HOURS.toShip);
 
 export const UNSHIPPED_STATUSES = ['paid_in_escrow', 'check_submitted', 'check_approved', 'check_rejected'] as const;
 const EN_ROUTE = ['shipped', 'delivered'] as const;
@@ -107,14 +110,14 @@ const STEPS = {
         by: ['system'],
         from: ['pending_payment', ...UNSHIPPED_STATUSES],
         to: 'cancelled',
-        label: 'Cancelled: the seller or buyer is no longer on the marketplace'
+        label: 'Cancelled: the seller is no longer on the marketplace'
     },
     miss_shipping: {
         by: ['system'],
         from: UNSHIPPED_STATUSES,
         to: 'cancelled',
         label: 'Cancelled: not shipped within 5 days',
-        due: (order) => after(order.paid_at, ORDER_HOURS.toShip)
+        due: shipBy
     },
     deliver: { by: ['system'], from: ['shipped'], to: 'delivered', label: 'Delivered' },
     confirm_receipt: {
@@ -150,7 +153,10 @@ const STEPS = {
         from: ['shipped'],
         to: 'disputed',
         label: 'Dispute opened: the forwarder never had the parcel',
-        due: (order) => (order.collected_at ? null : after(order.paid_at, ORDER_HOURS.toReachForwarder))
+        due({ paid_at, collected_at }) {
+            const limit = after(paid_at, ORDER_HOURS.toReachForwarder);
+            return limit && collected_at && collected_at <= limit ? null : limit;
+        }
     },
     add_statement: {
         by: ['buyer', 'seller'],
@@ -220,5 +226,5 @@ export function reminderTimes(order: OrderFacts): { party: OrderParty; at: Times
         deadline ? leads.map((hoursLeft) => ({ party, at: hoursAfter(deadline, -hoursLeft), hoursLeft })) : [];
     if (order.status === 'shipped') return before('buyer', order.escrow_deadline, [72, 24]);
     const mustShip = order.status !== 'disputed' && WAITING_FOR.seller.includes(order.status);
-    return mustShip ? before('seller', after(order.paid_at, ORDER_HOURS.toShip), [24]) : [];
+    return mustShip ? before('seller', shipBy(order), [24]) : [];
 }

@@ -84,7 +84,8 @@ export interface SellerApplication extends ApplicationInput {
     created_at: Timestamp;
 }
 
-export type NotificationKind = 'new_match' | 'order_update' | 'escrow_deadline' | 'listing_update' | 'seller_update';
+export type NotificationKind =
+    'new_match' | 'order_update' | 'escrow_deadline' | 'listing_update' | 'seller_update' | 'review_needed';
 
 export interface Notification {
     id: string;

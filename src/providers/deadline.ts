@@ -1,0 +1,9 @@
+export const PROVIDER_TIMEOUT_MS = 5000;
+
+/** Stops waiting for a gateway or forwarder. The call itself may still take effect. */
+export function withinDeadline<Result>(call: Promise<Result>): Promise<Result> {
+    return new Promise((resolve, reject) => {
+        const timer = setTimeout(reject, PROVIDER_TIMEOUT_MS, new Error('The provider did not answer in time.'));
+        call.then(resolve, reject).finally(() => clearTimeout(timer));
+    });
+}

@@ -1,0 +1,5 @@
+export * from './addresses';
+export * from './magic-links';
+export * from './passwords';
+export * from './sessions';
+export * from './users';

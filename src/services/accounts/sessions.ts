@@ -1,0 +1,52 @@
+import { hoursAfter, type Session } from '@vintage-parts/contract';
+import { createHash, randomBytes } from 'node:crypto';
+import { realTime } from '../../config/clock';
+import type { Reader } from '../kernel';
+import { toUser, type Account, type Actor } from './users';
+
+const SESSION_HOURS = 90 * 24;
+const FRESH_LINK_HOURS = 1;
+
+export const newToken = (): string => randomBytes(32).toString('base64url');
+
+export const hashToken = (token: string): string => createHash('sha256').update(token).digest('base64url');
+
+const hoursAgo = (hours: number) => hoursAfter(realTime(), -hours);
+
+export async function startSession({ db }: Reader, account: Account, by: 'password' | 'link'): Promise<Session> {
+    const token = newToken();
+    const session = { tokenHash: hashToken(token), freshFromLink: by === 'link' };
+    await db
+        .insertInto('sessions')
+        .values({ token_hash: session.tokenHash, user_id: account.id, by_link: by === 'link', created_at: realTime() })
+        .execute();
+    return { token, user: toUser({ ...account, session }) };
+}
+
+export async function findActor({ db }: Reader, token: string): Promise<Actor | null> {
+    const tokenHash = hashToken(token);
+    const row = await db
+        .selectFrom('sessions')
+        .innerJoin('users', 'users.id', 'sessions.user_id')
+        .selectAll('users')
+        .select(['by_link', 'sessions.created_at as signed_in_at'])
+        .where('token_hash', '=', tokenHash)
+        .executeTakeFirst();
+    if (!row || row.deleted_at || row.signed_in_at < hoursAgo(SESSION_HOURS)) return null;
+    const { by_link, signed_in_at, ...account } = row;
+    return { ...account, session: { tokenHash, freshFromLink: by_link && signed_in_at > hoursAgo(FRESH_LINK_HOURS) } };
+}
+
+export async function signOut({ db }: Reader, actor: Actor): Promise<void> {
+    await db.deleteFrom('sessions').where('token_hash', '=', actor.session.tokenHash).execute();
+}
+
+export async function endSessions({ db }: Reader, userId: string, exceptTokenHash = ''): Promise<void> {
+    await db.deleteFrom('sessions').where('user_id', '=', userId).where('token_hash', '<>', exceptTokenHash).execute();
+}
+
+export async function removeExpiredCredentials({ db, clock }: Reader): Promise<void> {
+    await db.deleteFrom('sessions').where('created_at', '<', hoursAgo(SESSION_HOURS)).execute();
+    await db.deleteFrom('magic_links').where('expires_at', '<', clock.now()).execute();
+    await db.deleteFrom('rate_limits').where('resets_at', '<', realTime()).execute();
+}

@@ -1,0 +1,4 @@
+export * from './books';
+export * from './entries';
+export * from './instructions';
+export * from './transfers';

@@ -1,0 +1,121 @@
+import { sql, type Insertable } from 'kysely';
+import type { Row, Tables } from '../../config/tables';
+import { PROVIDER_TIMEOUT_MS, withinDeadline } from '../../providers/deadline';
+import type { GatewayOutcome } from '../../providers/gateway';
+import { retryTime, secondsAfter, workDueRows, type Context, type Reader, type Tx } from '../kernel';
+import { MOVEMENTS, type PricedOrder } from './entries';
+
+export type Instruction = Row<'gateway_instructions'>;
+
+/** `absent`: the gateway has never had this key, and it was not sent. `unknown`: there was no answer. */
+export type Answer = GatewayOutcome | { status: 'absent' | 'unknown' };
+
+// Room for one look-up and one send.
+const LEASE_SECONDS = (2 * PROVIDER_TIMEOUT_MS) / 1000 + 2;
+
+/** The columns that give one process its turn at an instruction. */
+export const lease = (tx: Tx) => ({ leased: true, due_at: secondsAfter(tx.now, LEASE_SECONDS) });
+
+export const isLeased = (instruction: Instruction, now: string): boolean =>
+    instruction.leased && (instruction.due_at ?? now) > now;
+
+/** Saves what the gateway will be asked to do, before it is asked. */
+export function saveInstruction(
+    tx: Tx,
+    order: PricedOrder,
+    kind: Instruction['kind'],
+    fields: Partial<Insertable<Tables['gateway_instructions']>> = {}
+): Promise<Instruction> {
+    return tx.db
+        .insertInto('gateway_instructions')
+        .values({
+            order_id: order.id,
+            kind,
+            user_id: kind === 'payout' ? order.seller_id : order.buyer_id,
+            amount_cents: MOVEMENTS[kind].amount(order),
+            currency: order.currency,
+            status: 'pending',
+            due_at: tx.now,
+            created_at: tx.now,
+            ...fields
+        })
+        .returningAll()
+        .executeTakeFirstOrThrow();
+}
+
+export const workDueInstructions = (ctx: Context, work: (instruction: Instruction) => Promise<unknown>) =>
+    workDueRows(
+        ctx,
+        {
+            table: 'gateway_instructions',
+            dueColumn: 'due_at',
+            leaseSeconds: LEASE_SECONDS,
+            onClaim: sql`leased = true, attempts = attempts + 1`
+        },
+        work
+    );
+
+function send({ gateway, settings }: Context, instruction: Instruction): Promise<GatewayOutcome> {
+    const { id: key, order_id: orderId, amount_cents: amountCents, currency } = instruction;
+    const [request, target] = [{ key, orderId, amountCents, currency }, instruction.target ?? ''];
+    switch (instruction.kind) {
+        case 'charge':
+            return gateway.charge({ ...request, token: target, returnUrl: `${settings.publicUrl}/orders/${orderId}` });
+        case 'refund':
+            return gateway.refund({ ...request, chargeReference: target });
+        case 'payout':
+            return gateway.payout({ ...request, accountReference: target });
+    }
+}
+
+/** Sends an instruction whose lease the caller holds. One that may have been sent before is looked up first. */
+export async function askGateway(
+    ctx: Context,
+    instruction: Instruction,
+    mayResend: () => Promise<boolean> = async () => true
+): Promise<Answer> {
+    try {
+        if (instruction.attempts > 1) {
+            const known = await withinDeadline(ctx.gateway.lookUp(instruction.id));
+            if (known) return known;
+            if (!(await mayResend())) return { status: 'absent' };
+        }
+        return await withinDeadline(send(ctx, instruction));
+    } catch (err) {
+        ctx.log.warn({ err, order_id: instruction.order_id, kind: instruction.kind }, 'The gateway did not answer');
+        return { status: 'unknown' };
+    }
+}
+
+/** Saves the answer and ends the lease. False if another process has settled the instruction already. */
+export async function recordAnswer(tx: Tx, instruction: Instruction, answer: Answer, maxWaitSeconds: number): Promise<boolean> {
+    const settled = { due_at: null, action_url: null, target: null };
+    // A declined charge is the buyer's to try again. A refund or payout that fails needs a person.
+    const failed = instruction.kind === 'charge' ? 'failed' : 'needs_operator';
+    const changes =
+        answer.status === 'succeeded'
+            ? { ...settled, status: answer.status, reference: answer.reference }
+            : answer.status === 'failed'
+              ? ({ ...settled, status: failed, failure: answer.reason } as const)
+              : {
+                    due_at: retryTime(tx.now, instruction.attempts, maxWaitSeconds),
+                    action_url: answer.status === 'pending' ? (answer.actionUrl ?? null) : undefined
+                };
+    const { numUpdatedRows } = await tx.db
+        .updateTable('gateway_instructions')
+        .set({ ...changes, leased: false })
+        .where('id', '=', instruction.id)
+        .where('status', '=', 'pending')
+        .executeTakeFirstOrThrow();
+    return numUpdatedRows > 0;
+}
+
+export const latestCharge = ({ db }: Reader, orderId: string): Promise<Instruction | undefined> =>
+    db
+        .selectFrom('gateway_instructions')
+        .selectAll()
+        .where('order_id', '=', orderId)
+        .where('kind', '=', 'charge')
+        .orderBy('seq', 'desc')
+        .limit(1)
+        .executeTakeFirst();

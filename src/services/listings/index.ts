@@ -1,0 +1,5 @@
+export * from './editing';
+export * from './query';
+export * from './stock';
+export * from './store';
+export * from './vetting';

@@ -1,0 +1,65 @@
+import { nextTimer, reminderTimes, type OrderParty } from '@vintage-parts/contract';
+import type { Row } from '../../config/tables';
+import type { Account } from '../accounts';
+import { notFound, Refusal, type Reader, type Tx } from '../kernel';
+
+export type OrderRow = Row<'orders'>;
+
+/** An order's terms and its copies of the listing and the address never change. */
+export type OrderChanges = Partial<
+    Pick<
+        OrderRow,
+        | 'status'
+        | 'escrow'
+        | 'reserving'
+        | 'tracking_number'
+        | 'pickup_date'
+        | 'payment_ref'
+        | 'rated'
+        | 'paid_at'
+        | 'escrow_deadline'
+        | 'collected_at'
+        | 'delivered_at'
+        | 'escalated_at'
+        | 'reminded_at'
+        | 'poll_at'
+    >
+>;
+
+const selectOrder = ({ db }: Reader, id: string) => db.selectFrom('orders').selectAll().where('id', '=', id);
+
+export const readOrder = (ctx: Reader, id: string): Promise<OrderRow> =>
+    selectOrder(ctx, id).executeTakeFirstOrThrow(() => notFound('order'));
+
+export const lockOrder = (tx: Tx, id: string): Promise<OrderRow> =>
+    selectOrder(tx, id)
+        .forNoKeyUpdate()
+        .executeTakeFirstOrThrow(() => notFound('order'));
+
+/** The reminders that have not been sent, earliest first. */
+export const unsentReminders = (order: OrderRow) => reminderTimes(order).filter(({ at }) => at > (order.reminded_at ?? ''));
+
+/** Writes changes to a locked order, with the time at which the sweep should next look at it. */
+export async function saveOrder(tx: Tx, order: OrderRow, changes: OrderChanges): Promise<OrderRow> {
+    const next = { ...order, ...changes };
+    const timer_at = [nextTimer(next)?.at, unsentReminders(next)[0]?.at].sort()[0] ?? null;
+    await tx.db
+        .updateTable('orders')
+        .set({ ...changes, timer_at })
+        .where('id', '=', order.id)
+        .execute();
+    return { ...next, timer_at };
+}
+
+/** The user's side of the order, if any. A seller knows nothing of an order until it is paid. */
+export function partyOf(order: Pick<OrderRow, 'buyer_id' | 'seller_id' | 'paid_at'>, userId: string): OrderParty | null {
+    if (order.buyer_id === userId) return 'buyer';
+    return order.seller_id === userId && order.paid_at ? 'seller' : null;
+}
+
+export function requireParty(order: OrderRow, user: Account, allowed: readonly string[]): OrderParty {
+    const party = partyOf(order, user.id);
+    if (!party) throw notFound('order');
+    if (!allowed.includes(party)) throw new Refusal('forbidden', `Only the ${allowed.join(' or ')} can do this.`);
+    return party;
+}

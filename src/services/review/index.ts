@@ -1,0 +1,3 @@
+export * from './decisions';
+export { listDecisions } from './log';
+export * from './queues';

@@ -1,0 +1,3 @@
+export * from './applications';
+export * from './payout-details';
+export * from './standing';

@@ -1,0 +1,4 @@
+export * from './checks';
+export * from './dispatch';
+export * from './label';
+export * from './tracking';
