@@ -44,7 +44,12 @@ export function createApp(ctx: Context, scheduler: Scheduler, additions?: Additi
     const routes = [...API_ROUTES, ...(additions?.routes ?? [])];
     const app = express().set('trust proxy', settings.trustedProxies).disable('etag');
     // Any origin may call, since a session is a header that only the app sends, never a cookie.
-    app.use(requestLog(log), securityHeaders(settings.publicUrl), cors({ maxAge: 7200 }), compression({ threshold: '4kb' }));
+    app.use(
+        requestLog(log),
+        securityHeaders(settings.publicUrl),
+        cors({ maxAge: 7200 }),
+        compression({ threshold: '4kb' })
+    );
     app.use('/api/v1', apiRouter(ctx, routes), webhookRouter(ctx));
     app.use(fileRouter(ctx), healthRouter(ctx, scheduler), docsRouter(routes));
     if (additions) app.use(additions.pages);

@@ -19,7 +19,9 @@ async function readRates(env: LiveEnvironment) {
 /** Puts the live service together from the operator's settings, and names every part that cannot be loaded. */
 export async function openLive(env: LiveEnvironment, stopping: AbortSignal): Promise<Context> {
     const loading = [readRates(env), loadGateway(env.GATEWAY_MODULE), loadForwarder(env.FORWARDER_MODULE)] as const;
-    const faults = (await Promise.allSettled(loading)).flatMap((part) => (part.status === 'rejected' ? [part.reason.message] : []));
+    const faults = (await Promise.allSettled(loading)).flatMap((part) =>
+        part.status === 'rejected' ? [part.reason.message] : []
+    );
     if (faults.length) throw new SetupError(faults.join('\n'));
     const [rates, gateway, forwarder] = await Promise.all(loading);
 
@@ -34,8 +36,17 @@ export async function openLive(env: LiveEnvironment, stopping: AbortSignal): Pro
         stopping,
         signingKey: await prepareDatabase(db, 'live'),
         clock: systemClock,
-        mailer: smtpMailer(env.SMTP_URL, env.MAIL_FROM ?? `Vintage Parts <no-reply@${new URL(env.PUBLIC_URL).hostname}>`),
+        mailer: smtpMailer(
+            env.SMTP_URL,
+            env.MAIL_FROM ?? `Vintage Parts <no-reply@${new URL(env.PUBLIC_URL).hostname}>`
+        ),
         files: folderStore(env.FILES_DIR),
-        settings: { ...commonSettings(env), mode: 'live', publicUrl: env.PUBLIC_URL, rateLimited: true, passwordCost: 12 }
+        settings: {
+            ...commonSettings(env),
+            mode: 'live',
+            publicUrl: env.PUBLIC_URL,
+            rateLimited: true,
+            passwordCost: 12
+        }
     };
 }

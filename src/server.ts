@@ -19,7 +19,11 @@ export interface ServerOptions {
 
 async function listen(server: Server, { host, port }: ServerOptions): Promise<void> {
     await once(server.listen(port, host), 'listening').catch(({ code, message }) => {
-        throw new SetupError(code === 'EADDRINUSE' ? `Port ${port} is in use. Choose another.` : `Cannot listen on ${host}:${port}: ${message}`);
+        throw new SetupError(
+            code === 'EADDRINUSE'
+                ? `Port ${port} is in use. Choose another.`
+                : `Cannot listen on ${host}:${port}: ${message}`
+        );
     });
 }
 
@@ -37,7 +41,9 @@ export async function runServer(ctx: Context, options: ServerOptions, onReady: (
     const app = createApp(ctx, scheduler, options.additions?.(scheduler));
     let ready = false;
     const server = createServer({ keepAliveTimeout: 65_000 }, (request, response) =>
-        ready ? app(request, response) : response.writeHead(503, { 'Retry-After': 2 }).end('Starting. Try again in a moment.')
+        ready
+            ? app(request, response)
+            : response.writeHead(503, { 'Retry-After': 2 }).end('Starting. Try again in a moment.')
     );
     await listen(server, options);
     try {

@@ -53,7 +53,8 @@ interface StepRule {
 const after = (time: Timestamp | null, hours: number) => time && hoursAfter(time, hours);
 
 /** The end of the seller's time to ship. */
-export const shipBy = (order: Pick<OrderFacts, 'paid_at'>): Timestamp | null => after(order.paid_at, ORDER_HOURS.toShip);
+export const shipBy = (order: Pick<OrderFacts, 'paid_at'>): Timestamp | null =>
+    after(order.paid_at, ORDER_HOURS.toShip);
 
 export const UNSHIPPED_STATUSES = ['paid_in_escrow', 'check_submitted', 'check_approved', 'check_rejected'] as const;
 const EN_ROUTE = ['shipped', 'delivered'] as const;

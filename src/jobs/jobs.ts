@@ -4,7 +4,7 @@ import { sweepOrders } from '../services/escrow';
 import type { Context } from '../services/kernel';
 import { workDueInstructions, workTransfer } from '../services/ledger';
 import { mailNotifications } from '../services/notifications';
-import { notifySavedSearches } from '../services/search';
+import { maintainSearch, notifySavedSearches } from '../services/search';
 import { pollForwarder, pollIfUncollected } from '../services/shipping';
 import { removeDiscardedUploads } from '../services/uploads';
 
@@ -24,11 +24,13 @@ export const JOBS = {
     timers: { schedule: OFTEN, run: (ctx) => sweepOrders(ctx, (order) => pollIfUncollected(ctx, order)) },
     gateway: {
         schedule: OFTEN,
-        run: (ctx) => workDueInstructions(ctx, (due) => (due.kind === 'charge' ? workCharge(ctx, due) : workTransfer(ctx, due)))
+        run: (ctx) =>
+            workDueInstructions(ctx, (due) => (due.kind === 'charge' ? workCharge(ctx, due) : workTransfer(ctx, due)))
     },
     matches: { schedule: OFTEN, run: notifySavedSearches },
     links: { schedule: OFTEN, run: mailMagicLinks },
     mail: { schedule: OFTEN, run: mailNotifications },
+    search: { schedule: EACH_MINUTE, run: maintainSearch },
     cleanup: {
         schedule: EACH_MINUTE,
         async run(ctx) {

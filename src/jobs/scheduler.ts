@@ -17,7 +17,9 @@ export class Scheduler {
         this.tasks = this.lanes.map(({ name, turn }) => {
             const tick = () => {
                 if (turn.isLocked()) return;
-                turn.runExclusive(() => this.run(name)).catch((err) => this.ctx.log.error({ err, job: name }, 'A job failed'));
+                turn.runExclusive(() => this.run(name)).catch((err) =>
+                    this.ctx.log.error({ err, job: name }, 'A job failed')
+                );
             };
             tick();
             // A tick that a busy process misses costs nothing, since the next one finds the same work.
@@ -41,6 +43,7 @@ export class Scheduler {
     }
 
     private async run(name: JobName): Promise<void> {
+        await this.ctx.clock.sync?.();
         await JOBS[name].run(this.ctx);
         if (name === 'timers') this.sweptAt = Date.now();
     }

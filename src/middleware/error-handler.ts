@@ -5,15 +5,18 @@ import { Refusal } from '../services/kernel';
 import { REQUEST_ID_HEADER } from './request-log';
 
 // PostgreSQL's classes for a lost connection or a server that is stopping or starting, and the socket's own codes.
-const DATABASE_DOWN = /^(08|57P0|ECONNREFUSED|ECONNRESET|EPIPE)|^Connection terminated|timeout exceeded when trying to connect/;
+const DATABASE_DOWN =
+    /^(08|57P0|ECONNREFUSED|ECONNRESET|EPIPE)|^Connection terminated|timeout exceeded when trying to connect/;
 
 function asRefusal(error: Error & { code?: string; status?: number; type?: string }): Refusal {
     if (error instanceof Refusal) return error;
     if (error.type === 'entity.too.large') {
         return new Refusal('too_large', `The request is larger than ${LIMITS.jsonBytes / 1024} KB.`);
     }
-    if (error instanceof URIError || error.status === 404) return new Refusal('not_found', 'There is nothing at this address.');
-    if (error.status && error.status < 500) return new Refusal('malformed', 'The request body is not valid JSON in UTF-8.');
+    if (error instanceof URIError || error.status === 404)
+        return new Refusal('not_found', 'There is nothing at this address.');
+    if (error.status && error.status < 500)
+        return new Refusal('malformed', 'The request body is not valid JSON in UTF-8.');
     if (DATABASE_DOWN.test(error.code ?? error.message)) {
         return new Refusal('unavailable', 'The service is briefly unavailable. Try again in a moment.');
     }
@@ -27,5 +30,7 @@ export const errorHandler =
         const { code, message, fields } = asRefusal(error);
         const request_id = String(response.getHeader(REQUEST_ID_HEADER));
         if (ERROR_STATUSES[code] >= 500) log.error({ err: error, request_id }, 'A request failed');
-        response.status(ERROR_STATUSES[code]).json({ error: { code, message, request_id, fields } } satisfies ErrorReply);
+        response
+            .status(ERROR_STATUSES[code])
+            .json({ error: { code, message, request_id, fields } } satisfies ErrorReply);
     };

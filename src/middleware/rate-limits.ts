@@ -47,7 +47,11 @@ function sharedStore({ db }: Context, prefix: string): Store {
             return { totalHits: hits, resetTime: new Date(resets_at) };
         },
         async decrement(key) {
-            await db.updateTable('rate_limits').set({ hits: sql`hits - 1` }).where('key', '=', counter(key)).execute();
+            await db
+                .updateTable('rate_limits')
+                .set({ hits: sql`hits - 1` })
+                .where('key', '=', counter(key))
+                .execute();
         },
         async resetKey(key) {
             await db.deleteFrom('rate_limits').where('key', '=', counter(key)).execute();
@@ -67,5 +71,10 @@ export const rateLimiter = (ctx: Context, name: Limit): RequestHandler =>
         // Its checks assume one limiter to a request and a store to a limiter.
         validate: false,
         handler: (_request, _response, next) =>
-            next(new Refusal('rate_limited', `There have been too many attempts. Try again in ${WINDOW_MINUTES} minutes.`))
+            next(
+                new Refusal(
+                    'rate_limited',
+                    `There have been too many attempts. Try again in ${WINDOW_MINUTES} minutes.`
+                )
+            )
     });

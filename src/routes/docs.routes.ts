@@ -19,11 +19,18 @@ interface ReplySchemas {
 
 const inputSchema = (schema: z.ZodType) => z.toJSONSchema(schema, { io: 'input' }) as Schema;
 const json = (schema: unknown) => ({ 'application/json': { schema } });
-const MULTIPART = { 'multipart/form-data': { schema: { type: 'object', properties: { file: { type: 'string', format: 'binary' } } } } };
+const MULTIPART = {
+    'multipart/form-data': { schema: { type: 'object', properties: { file: { type: 'string', format: 'binary' } } } }
+};
 
 function operation({ call, guard, options }: Route, reply: Schema | undefined) {
     const query = options.query && inputSchema(options.query);
-    const inPath = [...call.matchAll(/:(\w+)/g)].map(([, name]) => ({ name, in: 'path', required: true, schema: { type: 'string' } }));
+    const inPath = [...call.matchAll(/:(\w+)/g)].map(([, name]) => ({
+        name,
+        in: 'path',
+        required: true,
+        schema: { type: 'string' }
+    }));
     const inQuery = Object.entries(query?.properties ?? {}).map(([name, schema]) => ({
         name,
         in: 'query',
@@ -66,7 +73,10 @@ function openApiDocument(routes: Route[]) {
 
 export function docsRouter(routes: Route[]): Router {
     let document: object | undefined;
-    const page = { customSiteTitle: 'Vintage Parts API', swaggerOptions: { url: '/docs/openapi.json', validatorUrl: null } };
+    const page = {
+        customSiteTitle: 'Vintage Parts API',
+        swaggerOptions: { url: '/docs/openapi.json', validatorUrl: null }
+    };
     return Router()
         .get('/docs/openapi.json', (_request, response) => response.json((document ??= openApiDocument(routes))))
         .use('/docs', swaggerUi.serveFiles(undefined, page), swaggerUi.setup(undefined, page));

@@ -1,7 +1,15 @@
 import { CATEGORY_LABELS, codesOf, CONDITION_LABELS, LISTING_STATUS_LABELS } from '@vintage-parts/contract';
 import { z } from 'zod';
 import { anyone, approvedSeller, signedIn } from '../middleware/guards';
-import { createListing, deleteListing, editListing, listOwnListings, pauseOrResume, readListingDetail, submitListing } from '../services/listings';
+import {
+    createListing,
+    deleteListing,
+    editListing,
+    listOwnListings,
+    pauseOrResume,
+    readListingDetail,
+    submitListing
+} from '../services/listings';
 import { choice, code, line, optional, pageQuery, paths, text } from './fields';
 import { route } from './route';
 
@@ -31,13 +39,46 @@ const content = z
 const ownQuery = pageQuery.extend({ status: choice(codesOf(LISTING_STATUS_LABELS)).optional() });
 
 export const listingRoutes = [
-    route('GET /listings/:id', anyone, { summary: 'A listing, with its seller and a shipping estimate', query: z.object({ ship_to: code.optional() }) },
-        ({ ctx, actor, params, query }) => readListingDetail(ctx, actor, params.id, query.ship_to)),
-    route('GET /me/listings', signedIn, { summary: 'Your listings, newest first', query: ownQuery }, ({ ctx, actor, query }) => listOwnListings(ctx, actor.id, query)),
-    route('POST /listings', approvedSeller, { summary: 'Save a draft', body: content, status: 201 }, ({ ctx, actor, body }) => createListing(ctx, actor.id, body)),
-    route('PATCH /listings/:id', approvedSeller, { summary: 'Change some fields', body: content }, ({ ctx, actor, params, body }) => editListing(ctx, actor.id, params.id, body)),
-    route('POST /listings/:id/submit', approvedSeller, { summary: 'Send it to review' }, ({ ctx, actor, params }) => submitListing(ctx, actor.id, params.id)),
-    route('POST /listings/:id/pause', approvedSeller, { summary: 'Take it off sale for now' }, ({ ctx, actor, params }) => pauseOrResume(ctx, actor.id, params.id, 'pause')),
-    route('POST /listings/:id/resume', approvedSeller, { summary: 'Put it back on sale' }, ({ ctx, actor, params }) => pauseOrResume(ctx, actor.id, params.id, 'resume')),
-    route('DELETE /listings/:id', signedIn, { summary: 'Delete one of your listings' }, ({ ctx, actor, params }) => deleteListing(ctx, actor.id, params.id))
+    route(
+        'GET /listings/:id',
+        anyone,
+        {
+            summary: 'A listing, with its seller and a shipping estimate',
+            query: z.object({ ship_to: code.optional() })
+        },
+        ({ ctx, actor, params, query }) => readListingDetail(ctx, actor, params.id, query.ship_to)
+    ),
+    route(
+        'GET /me/listings',
+        signedIn,
+        { summary: 'Your listings, newest first', query: ownQuery },
+        ({ ctx, actor, query }) => listOwnListings(ctx, actor.id, query)
+    ),
+    route(
+        'POST /listings',
+        approvedSeller,
+        { summary: 'Save a draft', body: content, status: 201 },
+        ({ ctx, actor, body }) => createListing(ctx, actor.id, body)
+    ),
+    route(
+        'PATCH /listings/:id',
+        approvedSeller,
+        { summary: 'Change some fields', body: content },
+        ({ ctx, actor, params, body }) => editListing(ctx, actor.id, params.id, body)
+    ),
+    route('POST /listings/:id/submit', approvedSeller, { summary: 'Send it to review' }, ({ ctx, actor, params }) =>
+        submitListing(ctx, actor.id, params.id)
+    ),
+    route(
+        'POST /listings/:id/pause',
+        approvedSeller,
+        { summary: 'Take it off sale for now' },
+        ({ ctx, actor, params }) => pauseOrResume(ctx, actor.id, params.id, 'pause')
+    ),
+    route('POST /listings/:id/resume', approvedSeller, { summary: 'Put it back on sale' }, ({ ctx, actor, params }) =>
+        pauseOrResume(ctx, actor.id, params.id, 'resume')
+    ),
+    route('DELETE /listings/:id', signedIn, { summary: 'Delete one of your listings' }, ({ ctx, actor, params }) =>
+        deleteListing(ctx, actor.id, params.id)
+    )
 ];

@@ -9,6 +9,11 @@ import { route } from './route';
 const purpose = z.object({ purpose: choice(UPLOAD_PURPOSES) });
 
 export const uploadRoutes = [
-    route('POST /uploads', signedIn, { summary: 'Upload a photo or document', query: purpose, readBody: readFile, status: 201, limits: ['upload'] },
-        ({ ctx, actor, query, request }) => saveUpload(ctx, actor.id, query.purpose, request.file?.buffer ?? Buffer.alloc(0)))
+    route(
+        'POST /uploads',
+        signedIn,
+        { summary: 'Upload a photo or document', query: purpose, readBody: readFile, status: 201, limits: ['upload'] },
+        ({ ctx, actor, query, request }) =>
+            saveUpload(ctx, actor.id, query.purpose, request.file?.buffer ?? Buffer.alloc(0))
+    )
 ];

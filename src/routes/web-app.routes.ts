@@ -10,7 +10,9 @@ export const webAppRouter = (root: string): Router =>
             express.static(root, {
                 // The names in these folders hold a hash of the content.
                 setHeaders(response, path) {
-                    const hashed = [`${sep}_expo${sep}`, `${sep}assets${sep}`].some((part) => path.slice(root.length).includes(part));
+                    const hashed = [`${sep}_expo${sep}`, `${sep}assets${sep}`].some((part) =>
+                        path.slice(root.length).includes(part)
+                    );
                     response.setHeader('Cache-Control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
                 }
             })

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { tmpdir } from 'node:os';
@@ -7,25 +6,15 @@ import request from 'supertest';
 import { generatedListing } from '../../scripts/bench/search/catalogue';
 import { addListings, addSellers } from '../../scripts/bench/search/load';
 import { createApp } from '../../src/app';
-import { connectDatabase } from '../../src/config/database';
-import { openPglite } from '../../src/config/embedded-database';
 import { SANDBOX_ENVIRONMENT } from '../../src/config/settings';
 import { Scheduler } from '../../src/jobs/scheduler';
 import { sandboxContext } from '../../src/sandbox/context';
 import { startSession } from '../../src/services/accounts';
 import { transact } from '../../src/services/kernel';
 import { announceListing } from '../../src/services/search';
+import { emptyDatabase } from './database';
 
 const log = pino({ level: 'error' });
-
-async function emptyDatabase() {
-    if (!process.env.TEST_DATABASE_URL) return openPglite({});
-    const name = `search_${randomUUID().slice(0, 8)}`;
-    const admin = connectDatabase(process.env.TEST_DATABASE_URL, log);
-    await sql`create database ${sql.id(name)}`.execute(admin);
-    await admin.destroy();
-    return connectDatabase(Object.assign(new URL(process.env.TEST_DATABASE_URL), { pathname: name }).href, log);
-}
 
 const PLAIN = {
     title: 'Widget',

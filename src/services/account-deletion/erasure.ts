@@ -12,10 +12,18 @@ const ordersOf = ({ db }: Tx, userId: string) =>
         .where(({ or }) => or({ buyer_id: userId, seller_id: userId }));
 
 async function eraseListings(tx: Tx, userId: string): Promise<void> {
-    const listings = await tx.db.selectFrom('listings').select('id').where('seller_id', '=', userId).forUpdate().execute();
+    const listings = await tx.db
+        .selectFrom('listings')
+        .select('id')
+        .where('seller_id', '=', userId)
+        .forUpdate()
+        .execute();
     const ids = listings.map(({ id }) => id);
     await unindexListings(tx, ids);
-    await tx.db.deleteFrom('notifications').where(sql<boolean>`listing_id = any(${ids})`).execute();
+    await tx.db
+        .deleteFrom('notifications')
+        .where(sql<boolean>`listing_id = any(${ids})`)
+        .execute();
     await tx.db.deleteFrom('listings').where('seller_id', '=', userId).execute();
 }
 
@@ -29,15 +37,33 @@ async function anonymiseOrders(tx: Tx, userId: string): Promise<void> {
         .set({ listing: sql`listing || '{"description": ""}'` })
         .where('seller_id', '=', userId)
         .execute();
-    await db.updateTable('statements').set({ details: REMOVED, photo_paths: [] }).where('order_id', 'in', orders).execute();
-    await db.updateTable('shipment_checks').set({ photo_paths: [], reason: null }).where('order_id', 'in', orders).execute();
+    await db
+        .updateTable('statements')
+        .set({ details: REMOVED, photo_paths: [] })
+        .where('order_id', 'in', orders)
+        .execute();
+    await db
+        .updateTable('shipment_checks')
+        .set({ photo_paths: [], reason: null })
+        .where('order_id', 'in', orders)
+        .execute();
     await db.updateTable('disputes').set({ resolution_note: REMOVED }).where('order_id', 'in', orders).execute();
     await db.updateTable('ratings').set({ comment: null }).where('order_id', 'in', orders).execute();
-    await db.updateTable('tracking_events').set({ description: '', location: null }).where('order_id', 'in', orders).execute();
+    await db
+        .updateTable('tracking_events')
+        .set({ description: '', location: null })
+        .where('order_id', 'in', orders)
+        .execute();
     await db
         .updateTable('notifications')
         .set({ body: 'Open the order for details.' })
-        .where('user_id', 'in', ordersOf(tx, userId).clearSelect().select(sql<string>`unnest(array[buyer_id, seller_id])`.as('id')))
+        .where(
+            'user_id',
+            'in',
+            ordersOf(tx, userId)
+                .clearSelect()
+                .select(sql<string>`unnest(array[buyer_id, seller_id])`.as('id'))
+        )
         .where('order_id', 'in', orders)
         .execute();
 
@@ -52,7 +78,10 @@ async function anonymiseOrders(tx: Tx, userId: string): Promise<void> {
 /** The photos of checks and statements on the person's orders, whoever took them. A label shows both parties. */
 async function orderPhotos(tx: Tx, userId: string): Promise<string[]> {
     const photosIn = (table: 'shipment_checks' | 'statements') =>
-        tx.db.selectFrom(table).select(sql<string>`unnest(photo_paths)`.as('path')).where('order_id', 'in', ordersOf(tx, userId));
+        tx.db
+            .selectFrom(table)
+            .select(sql<string>`unnest(photo_paths)`.as('path'))
+            .where('order_id', 'in', ordersOf(tx, userId));
     return (await photosIn('shipment_checks').union(photosIn('statements')).execute()).map(({ path }) => path);
 }
 
@@ -86,7 +115,11 @@ export async function erasePerson(tx: Tx, { id, email }: Account): Promise<void>
     }
     await db.deleteFrom('quotes').where('buyer_id', '=', id).execute();
     await db.deleteFrom('magic_links').where('email', '=', email).execute();
-    await db.updateTable('decisions').set({ subject_title: 'Deleted account', reason: REMOVED }).where('seller_id', '=', id).execute();
+    await db
+        .updateTable('decisions')
+        .set({ subject_title: 'Deleted account', reason: REMOVED })
+        .where('seller_id', '=', id)
+        .execute();
     await db
         .updateTable('users')
         .set({

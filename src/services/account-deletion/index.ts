@@ -31,9 +31,14 @@ export async function deleteAccount(ctx: Context, actor: Actor): Promise<void> {
     await transact(ctx, async (tx) => {
         const account = await lockAccount(tx, actor.id, 'update');
         await closeOrders(tx, actor.id);
-        const owed = (await moneyOwedTo(tx, actor.id)).map(({ amount_cents, currency }) => formatMoney(amount_cents, currency));
+        const owed = (await moneyOwedTo(tx, actor.id)).map(({ amount_cents, currency }) =>
+            formatMoney(amount_cents, currency)
+        );
         if (owed.length) {
-            throw new Refusal('open_orders', `We still owe you ${owed.join(' and ')}. You can delete your account once it is paid.`);
+            throw new Refusal(
+                'open_orders',
+                `We still owe you ${owed.join(' and ')}. You can delete your account once it is paid.`
+            );
         }
         await erasePerson(tx, account);
     });

@@ -38,7 +38,10 @@ async function rejoinCharge(tx: Tx, order: OrderRow): Promise<Move> {
 async function startCharge(tx: Tx, order: OrderRow, token: string): Promise<Move> {
     if (!(await reserveStock(tx, order))) return { to: 'wait for a rival' };
     await saveOrder(tx, order, { reserving: true });
-    return { to: 'charge', charge: await saveInstruction(tx, order, 'charge', { ...lease(tx), attempts: 1, target: token }) };
+    return {
+        to: 'charge',
+        charge: await saveInstruction(tx, order, 'charge', { ...lease(tx), attempts: 1, target: token })
+    };
 }
 
 async function report(ctx: Context, order: OrderRow): Promise<Order> {
@@ -67,5 +70,8 @@ export async function payOrder(ctx: Context, buyer: Account, id: string, token: 
     } while (move.to !== 'reply' && Date.now() < giveUpAt);
 
     if (move.to !== 'wait for a rival') return report(ctx, move.order);
-    throw new Refusal('being_paid_for', 'Someone else is still paying for this part. You have not been charged. Try again shortly.');
+    throw new Refusal(
+        'being_paid_for',
+        'Someone else is still paying for this part. You have not been charged. Try again shortly.'
+    );
 }

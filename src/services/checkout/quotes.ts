@@ -21,7 +21,11 @@ import { shippingOptions } from '../rates';
 const QUOTE_HOURS = 0.5;
 
 /** One binding quote for each service that can carry the parcel, cheapest first. */
-export function makeQuotes(ctx: Context, buyer: Account, { listing_id, qty, address_id }: BodyOf<'POST /quotes'>): Promise<Quote[]> {
+export function makeQuotes(
+    ctx: Context,
+    buyer: Account,
+    { listing_id, qty, address_id }: BodyOf<'POST /quotes'>
+): Promise<Quote[]> {
     return transact(ctx, async (tx) => {
         await lockAccount(tx, buyer.id, 'share');
         const listing = await readVisibleListing(tx, buyer, listing_id);

@@ -2,8 +2,16 @@ import type { DisputeInput, Statement, StatementInput } from '@vintage-parts/con
 import type { Tx } from '../kernel';
 import type { OrderRow } from '../orders';
 
-export async function recordStatement(tx: Tx, order: OrderRow, author: Statement['author'], { details, photo_paths }: StatementInput) {
-    await tx.db.insertInto('statements').values({ order_id: order.id, author, details, photo_paths, created_at: tx.now }).execute();
+export async function recordStatement(
+    tx: Tx,
+    order: OrderRow,
+    author: Statement['author'],
+    { details, photo_paths }: StatementInput
+) {
+    await tx.db
+        .insertInto('statements')
+        .values({ order_id: order.id, author, details, photo_paths, created_at: tx.now })
+        .execute();
 }
 
 /** A dispute is always the buyer's, even when the platform opens it for them. */

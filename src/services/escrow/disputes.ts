@@ -28,7 +28,12 @@ export const openDispute = (ctx: Context, buyer: Account, id: string, input: Dis
 /** Each statement gives the dispute a new version, so that no reviewer decides without having seen it. */
 export const addStatement = (ctx: Context, author: Account, id: string, input: StatementInput): Promise<Order> =>
     actOnOrder(ctx, author, id, 'add_statement', async (tx, order, party) => {
-        const earlier = await tx.db.selectFrom('statements').select('id').where('order_id', '=', id).where('author', '=', party).execute();
+        const earlier = await tx.db
+            .selectFrom('statements')
+            .select('id')
+            .where('order_id', '=', id)
+            .where('author', '=', party)
+            .execute();
         if (earlier.length >= LIMITS.statementsPerSide) {
             throw invalid({ details: `Each side can make ${LIMITS.statementsPerSide} statements.` });
         }

@@ -19,12 +19,39 @@ export const htmlPage = (title: string, body: Markup): string =>
             <meta name="viewport" content="width=device-width, initial-scale=1" />
             <title>${title}</title>
             <style>
-                body { font: 16px/1.4 system-ui, sans-serif; max-width: 15cm; margin: 24px auto; padding: 0 16px; }
-                section { border: 2px solid; border-radius: 8px; padding: 16px 24px; overflow-wrap: anywhere; }
-                h1, p { margin: 8px 0; }
-                .large { font-size: 22px; margin: 2px 0; }
-                button { font: inherit; min-height: 44px; padding: 0 24px; margin: 8px 8px 8px 0; }
-                @media print { .screen { display: none; } }
+                body {
+                    font:
+                        16px/1.4 system-ui,
+                        sans-serif;
+                    max-width: 15cm;
+                    margin: 24px auto;
+                    padding: 0 16px;
+                }
+                section {
+                    border: 2px solid;
+                    border-radius: 8px;
+                    padding: 16px 24px;
+                    overflow-wrap: anywhere;
+                }
+                h1,
+                p {
+                    margin: 8px 0;
+                }
+                .large {
+                    font-size: 22px;
+                    margin: 2px 0;
+                }
+                button {
+                    font: inherit;
+                    min-height: 44px;
+                    padding: 0 24px;
+                    margin: 8px 8px 8px 0;
+                }
+                @media print {
+                    .screen {
+                        display: none;
+                    }
+                }
             </style>
             <main>${body}</main>
         </html>`.markup;

@@ -15,7 +15,8 @@ interface Account extends Row<'orders'> {
 
 /** The entries that an order's state calls for, worked out apart from the code that posts them. */
 function expectedEntries(order: Account): Movement[] {
-    const sent = (kind: 'refund' | 'payout') => order.instructions.some((step) => step.kind === kind && step.status === 'succeeded');
+    const sent = (kind: 'refund' | 'payout') =>
+        order.instructions.some((step) => step.kind === kind && step.status === 'succeeded');
     const returned = order.escrow === 'returned';
     const called: Record<Movement, boolean> = {
         charge: order.escrow !== 'unpaid',
@@ -63,10 +64,14 @@ const readAccounts = ({ db }: Reader, afterSeq: number): Promise<Account[]> =>
         .selectAll()
         .select(({ selectFrom }) => [
             jsonArrayFrom(
-                selectFrom('ledger_entries').select(['kind', 'amount_cents', 'currency']).whereRef('order_id', '=', 'orders.id')
+                selectFrom('ledger_entries')
+                    .select(['kind', 'amount_cents', 'currency'])
+                    .whereRef('order_id', '=', 'orders.id')
             ).as('entries'),
             jsonArrayFrom(
-                selectFrom('gateway_instructions').select(['id', 'kind', 'status', 'amount_cents']).whereRef('order_id', '=', 'orders.id')
+                selectFrom('gateway_instructions')
+                    .select(['id', 'kind', 'status', 'amount_cents'])
+                    .whereRef('order_id', '=', 'orders.id')
             ).as('instructions')
         ])
         .where('seq', '>', afterSeq)
@@ -82,7 +87,11 @@ export async function findMismatches(ctx: Context): Promise<string[]> {
         const faults = [...ledgerFaults(order, ctx.clock.now()), ...atGateway.filter(Boolean)];
         mismatches.push(...faults.map((fault) => `Order ${order.id}: ${fault}.`));
     };
-    for (let orders = await readAccounts(ctx, 0); orders.length; orders = await readAccounts(ctx, orders.at(-1)?.seq ?? 0)) {
+    for (
+        let orders = await readAccounts(ctx, 0);
+        orders.length;
+        orders = await readAccounts(ctx, orders.at(-1)?.seq ?? 0)
+    ) {
         await Promise.all(orders.map(check));
     }
     return mismatches;

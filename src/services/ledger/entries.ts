@@ -2,13 +2,7 @@ import type { Amounts } from '@vintage-parts/contract';
 import type { Tx } from '../kernel';
 
 export type LedgerAccount =
-    | 'gateway'
-    | 'escrow'
-    | 'proceeds'
-    | 'owed_to_buyer'
-    | 'owed_to_seller'
-    | 'owed_to_forwarder'
-    | 'platform';
+    'gateway' | 'escrow' | 'proceeds' | 'owed_to_buyer' | 'owed_to_seller' | 'owed_to_forwarder' | 'platform';
 
 export interface PricedOrder extends Amounts {
     id: string;

@@ -88,7 +88,12 @@ export async function askGateway(
 }
 
 /** Saves the answer and ends the lease. False if another process has settled the instruction already. */
-export async function recordAnswer(tx: Tx, instruction: Instruction, answer: Answer, maxWaitSeconds: number): Promise<boolean> {
+export async function recordAnswer(
+    tx: Tx,
+    instruction: Instruction,
+    answer: Answer,
+    maxWaitSeconds: number
+): Promise<boolean> {
     const settled = { due_at: null, action_url: null, target: null };
     // A declined charge is the buyer's to try again. A refund or payout that fails needs a person.
     const failed = instruction.kind === 'charge' ? 'failed' : 'needs_operator';

@@ -26,7 +26,8 @@ export async function compensateSeller(tx: Tx, order: PaidOrder): Promise<void> 
     await saveInstruction(tx, order, 'payout', { status: 'needs_operator', due_at: null, failure });
 }
 
-const orderOf = ({ db }: Reader, id: string) => db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+const orderOf = ({ db }: Reader, id: string) =>
+    db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 
 /** Fixes the account that a payout goes to, so that a resend is the same request. Without one, the payout waits. */
 function addressPayout(ctx: Context, payout: Instruction): Promise<Instruction | undefined> {
@@ -58,7 +59,8 @@ export async function workTransfer(ctx: Context, claimed: Instruction): Promise<
 // Written out, so that the planner can see that the partial index applies.
 const UNSETTLED = sql<boolean>`status not in ('succeeded', 'failed')`;
 
-const unsettledTransfers = ({ db }: Reader) => db.selectFrom('gateway_instructions').where(UNSETTLED).where('kind', '<>', 'charge');
+const unsettledTransfers = ({ db }: Reader) =>
+    db.selectFrom('gateway_instructions').where(UNSETTLED).where('kind', '<>', 'charge');
 
 export async function resumePayouts(tx: Tx, sellerId: string): Promise<void> {
     await tx.db
@@ -85,7 +87,11 @@ export const stuckTransfers = (ctx: Reader) =>
         .where(({ eb, or, and }) =>
             or([
                 eb('status', '=', 'needs_operator'),
-                and([eb('status', '=', 'pending'), eb('attempts', '>', 1), eb('created_at', '<', hoursAfter(ctx.clock.now(), -1))])
+                and([
+                    eb('status', '=', 'pending'),
+                    eb('attempts', '>', 1),
+                    eb('created_at', '<', hoursAfter(ctx.clock.now(), -1))
+                ])
             ])
         )
         .orderBy('seq')
@@ -104,7 +110,11 @@ export async function retryTransfers(ctx: Context, orderId: string): Promise<Ins
         if (!waiting.length) throw new SetupError(`Order ${orderId} has no refund or payout waiting for the operator.`);
         const order = await orderOf(tx, orderId);
         const retry = ({ kind }: Pick<Instruction, 'kind'>) =>
-            saveInstruction(tx, order, kind, { ...lease(tx), attempts: 1, target: kind === 'refund' ? order.payment_ref : null });
+            saveInstruction(tx, order, kind, {
+                ...lease(tx),
+                attempts: 1,
+                target: kind === 'refund' ? order.payment_ref : null
+            });
         return Promise.all(waiting.map(retry));
     });
     for (const retry of retries) await workTransfer(ctx, retry);

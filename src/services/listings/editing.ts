@@ -20,7 +20,10 @@ import { lockListing, saveListing, statusAfter, toListing, type ListingRow } fro
 
 const rulesOf = (tx: Tx) => ({ currentYear: new Date(tx.now).getUTCFullYear(), currencies: offeredCurrencies(tx) });
 
-const columnsOf = ({ photo_paths, also_fits, ...columns }: ListingContent) => ({ ...columns, also_fits: JSON.stringify(also_fits) });
+const columnsOf = ({ photo_paths, also_fits, ...columns }: ListingContent) => ({
+    ...columns,
+    also_fits: JSON.stringify(also_fits)
+});
 
 async function setPhotos(tx: Tx, sellerId: string, listing_id: string, paths: string[]): Promise<void> {
     await attachUploads(tx, sellerId, 'listing', paths);
@@ -100,17 +103,27 @@ export const submitListing = (ctx: Context, sellerId: string, id: string) =>
         const { listing } = locked;
         const status = statusAfter(listing.status, 'submit');
         assertValid(listingErrors(listing, rulesOf(tx)));
-        return saveListing(tx, locked, { status, reject_reason: null, version: listing.version + 1, queued_at: tx.now });
+        return saveListing(tx, locked, {
+            status,
+            reject_reason: null,
+            version: listing.version + 1,
+            queued_at: tx.now
+        });
     });
 
 export const pauseOrResume = (ctx: Context, sellerId: string, id: string, step: 'pause' | 'resume') =>
-    changeListing(ctx, sellerId, id, (tx, locked) => saveListing(tx, locked, { status: statusAfter(locked.listing.status, step) }));
+    changeListing(ctx, sellerId, id, (tx, locked) =>
+        saveListing(tx, locked, { status: statusAfter(locked.listing.status, step) })
+    );
 
 export function deleteListing(ctx: Context, sellerId: string, id: string): Promise<void> {
     return transact(ctx, async (tx) => {
         const { listing } = await lockOwn(tx, sellerId, id);
         if (listing.reserved) {
-            throw new Refusal('being_paid_for', 'A buyer is paying for this part right now. Pause it, or try again shortly.');
+            throw new Refusal(
+                'being_paid_for',
+                'A buyer is paying for this part right now. Pause it, or try again shortly.'
+            );
         }
         await unindexListings(tx, [id]);
         await tx.db.deleteFrom('listings').where('id', '=', id).execute();

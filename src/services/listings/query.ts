@@ -18,7 +18,11 @@ import { refreshSearchIndex } from '../search';
 import { sellerSummary } from '../sellers';
 import { completeContent, readListing, searchable, selectListings, toListing, type ListingRow } from './store';
 
-export async function listOwnListings(ctx: Reader, sellerId: string, query: QueryOf<'GET /me/listings'>): Promise<Page<Listing>> {
+export async function listOwnListings(
+    ctx: Reader,
+    sellerId: string,
+    query: QueryOf<'GET /me/listings'>
+): Promise<Page<Listing>> {
     const own = selectListings(ctx).where('seller_id', '=', sellerId);
     const page = await newestFirst(query.status ? own.where('status', '=', query.status) : own, query);
     return mapPage(page, (row) => toListing(ctx, row));
@@ -32,14 +36,24 @@ export async function readVisibleListing(ctx: Reader, viewer: Account | null, id
     throw notFound('listing');
 }
 
-function estimateShipping(ctx: Reader, listing: ListingRow, from: string | null, to?: string | null): ShippingEstimate | null {
+function estimateShipping(
+    ctx: Reader,
+    listing: ListingRow,
+    from: string | null,
+    to?: string | null
+): ShippingEstimate | null {
     const { currency } = listing;
     if (!from || !to || !currency || !(currency in ctx.exchangeRates) || hasErrors(parcelErrors(listing))) return null;
     const [cheapest] = shippingOptions(ctx, { from, to, parcel: completeContent(listing), qty: 1, currency });
     return cheapest ? { ...cheapest, ship_to: to, currency } : null;
 }
 
-export async function readListingDetail(ctx: Reader, viewer: Account | null, id: string, shipTo?: string): Promise<ListingDetail> {
+export async function readListingDetail(
+    ctx: Reader,
+    viewer: Account | null,
+    id: string,
+    shipTo?: string
+): Promise<ListingDetail> {
     assertValid(fieldErrors({ ship_to: shipTo && countryFault(shipTo) }));
     const listing = await readVisibleListing(ctx, viewer, id);
     const seller = await readAccount(ctx, listing.seller_id);
@@ -59,7 +73,8 @@ export async function prepareCatalogue(ctx: Context): Promise<void> {
         .where('currency', 'not in', offeredCurrencies(ctx))
         .limit(1)
         .executeTakeFirst();
-    if (orphan) throw new SetupError(`Listings are priced in ${orphan.currency}, which the exchange rates lack. Add it back.`);
+    if (orphan)
+        throw new SetupError(`Listings are priced in ${orphan.currency}, which the exchange rates lack. Add it back.`);
 
     await refreshSearchIndex(ctx, async (tx, afterSeq, limit) => {
         const rows = await selectListings(tx)

@@ -27,7 +27,8 @@ export async function reserveStock(tx: Tx, purchase: Purchase): Promise<boolean>
         .executeTakeFirst();
     // A refusal rolls the reservation back with the transaction.
     assertOnSale(
-        reserved ?? (await tx.db.selectFrom('listings').selectAll().where('id', '=', purchase.listing_id).executeTakeFirst()),
+        reserved ??
+            (await tx.db.selectFrom('listings').selectAll().where('id', '=', purchase.listing_id).executeTakeFirst()),
         purchase
     );
     return reserved !== undefined;
@@ -41,7 +42,9 @@ export async function freeReservation(tx: Tx, purchase: Purchase): Promise<void>
 
 /** The status after this step, for a listing that allows it and meets the condition. */
 const statusIf = (step: ListingStep, condition = sql`true`) =>
-    sql<Offer['status']>`case when ${condition} and status = any(${LISTING_STEPS[step].from}) then ${LISTING_STEPS[step].to} else status end`;
+    sql<
+        Offer['status']
+    >`case when ${condition} and status = any(${LISTING_STEPS[step].from}) then ${LISTING_STEPS[step].to} else status end`;
 
 export async function sellReservedStock(tx: Tx, purchase: Purchase): Promise<void> {
     const { quantity } = await listingOf(tx, purchase)

@@ -18,9 +18,12 @@ import { storedFiles } from '../uploads';
 
 export type ListingRow = Omit<Row<'listings'>, 'seq'> & { photo_paths: string[] };
 
-export const photoPaths = sql<string[]>`array(select path from listing_photos where listing_id = listings.id order by position)`;
+export const photoPaths = sql<
+    string[]
+>`array(select path from listing_photos where listing_id = listings.id order by position)`;
 
-export const selectListings = ({ db }: Reader) => db.selectFrom('listings').selectAll('listings').select(photoPaths.as('photo_paths'));
+export const selectListings = ({ db }: Reader) =>
+    db.selectFrom('listings').selectAll('listings').select(photoPaths.as('photo_paths'));
 
 export const readListing = (ctx: Reader, id: string): Promise<ListingRow> =>
     selectListings(ctx)
@@ -59,7 +62,10 @@ export function toListing(ctx: Reader, row: ListingRow): Listing {
 export const statusAfter = (from: ListingStatus, ...steps: ListingStep[]): ListingStatus =>
     steps.reduce((status, step) => {
         if (listingAllows(status, step)) return LISTING_STEPS[step].to;
-        throw new Refusal('wrong_state', `This listing is ${LISTING_STATUS_LABELS[status].toLowerCase()}, so that is not possible.`);
+        throw new Refusal(
+            'wrong_state',
+            `This listing is ${LISTING_STATUS_LABELS[status].toLowerCase()}, so that is not possible.`
+        );
     }, from);
 
 /** Writes changes to a locked listing, and keeps the search index in step with it. */

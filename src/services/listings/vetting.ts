@@ -53,7 +53,13 @@ export async function rejectAllListings(tx: Tx, sellerId: string, reason: string
     const { from, to } = LISTING_STEPS.reject;
     const rejected = await tx.db
         .updateTable('listings')
-        .set((eb) => ({ status: to, reject_reason: reason, version: eb('version', '+', 1), queued_at: null, updated_at: tx.now }))
+        .set((eb) => ({
+            status: to,
+            reject_reason: reason,
+            version: eb('version', '+', 1),
+            queued_at: null,
+            updated_at: tx.now
+        }))
         .where('seller_id', '=', sellerId)
         .where('status', 'in', from)
         .returning('id')

@@ -24,7 +24,12 @@ export function assertStep(order: OrderRow, step: OrderStep): void {
 async function takePayment(tx: Tx, order: OrderRow): Promise<OrderChanges> {
     await sellReservedStock(tx, order);
     await postEntries(tx, order, ['charge']);
-    return { escrow: 'held', reserving: false, paid_at: tx.now, escrow_deadline: hoursAfter(tx.now, ORDER_HOURS.inEscrow) };
+    return {
+        escrow: 'held',
+        reserving: false,
+        paid_at: tx.now,
+        escrow_deadline: hoursAfter(tx.now, ORDER_HOURS.inEscrow)
+    };
 }
 
 async function refund(tx: Tx, order: OrderRow): Promise<OrderChanges> {

@@ -1,4 +1,11 @@
-import { formatMoney, nextTimer, shipBy, type OrderParty, type OrderStep, type Timestamp } from '@vintage-parts/contract';
+import {
+    formatMoney,
+    nextTimer,
+    shipBy,
+    type OrderParty,
+    type OrderStep,
+    type Timestamp
+} from '@vintage-parts/contract';
 import type { Tx } from '../kernel';
 import { notify, notifyReviewers, type Notice } from '../notifications';
 import type { OrderRow } from './store';
@@ -36,7 +43,10 @@ const released =
 const disputed =
     (cause: string): Wording =>
     (order) => {
-        const words: Words = ['A dispute was opened', `${cause} Add your statement. A reviewer decides by ${when(order.escrow_deadline)}.`];
+        const words: Words = [
+            'A dispute was opened',
+            `${cause} Add your statement. A reviewer decides by ${when(order.escrow_deadline)}.`
+        ];
         return { buyer: words, seller: words };
     };
 
@@ -48,7 +58,10 @@ const WORDINGS: Partial<Record<OrderStep, Wording>> = {
         seller: ['You made a sale', `Pack it, pass the pre-shipment check and ship it by ${when(shipBy(order))}.`]
     }),
     submit_check: (order) => ({
-        reviewers: ['A pre-shipment check is waiting', `The order is cancelled unless it ships by ${when(shipBy(order))}.`]
+        reviewers: [
+            'A pre-shipment check is waiting',
+            `The order is cancelled unless it ships by ${when(shipBy(order))}.`
+        ]
     }),
     approve_check: (order) => ({
         seller: ['Your check was approved', `Book a pickup or enter tracking by ${when(shipBy(order))}.`]
@@ -62,8 +75,14 @@ const WORDINGS: Partial<Record<OrderStep, Wording>> = {
     withdraw: cancelled('The seller is no longer on the marketplace.'),
     miss_shipping: cancelled('It was not shipped within 5 days.'),
     deliver: (order) => ({
-        buyer: ['Your part was delivered', `Check it, then confirm receipt or open a dispute by ${when(nextTimer(order)?.at)}.`],
-        seller: ['Your parcel was delivered', `The money is released by ${when(nextTimer(order)?.at)} unless there is a dispute.`]
+        buyer: [
+            'Your part was delivered',
+            `Check it, then confirm receipt or open a dispute by ${when(nextTimer(order)?.at)}.`
+        ],
+        seller: [
+            'Your parcel was delivered',
+            `The money is released by ${when(nextTimer(order)?.at)} unless there is a dispute.`
+        ]
     }),
     confirm_receipt: released('The buyer confirmed receipt.'),
     end_inspection: released('48 hours have passed since delivery.'),
@@ -72,19 +91,34 @@ const WORDINGS: Partial<Record<OrderStep, Wording>> = {
     dispute_uncollected: disputed('The forwarder has not had the parcel after 7 days, so the money is frozen.'),
     add_statement: () => both('A statement was added to the dispute', 'Open the order to read it and answer.'),
     escalate: (order) => ({
-        reviewers: ['A dispute is escalated', `Decide it by ${when(order.escrow_deadline)}, when the money goes back to the buyer.`]
+        reviewers: [
+            'A dispute is escalated',
+            `Decide it by ${when(order.escrow_deadline)}, when the money goes back to the buyer.`
+        ]
     }),
     return_at_deadline: (order) => ({
-        ...both('The dispute reached its deadline', `${total(order)} is going back to the buyer. A reviewer will still decide it.`),
+        ...both(
+            'The dispute reached its deadline',
+            `${total(order)} is going back to the buyer. A reviewer will still decide it.`
+        ),
         reviewers: ['A dispute is overdue', 'The buyer has been refunded. It still needs a decision.']
     }),
-    find_for_buyer: (order, reason) => both('The dispute was decided for the buyer', `The buyer gets ${total(order)} back. Reason: ${reason}`),
-    find_for_seller: (order, reason) => both('The dispute was decided for the seller', `The seller gets ${share(order)}. Reason: ${reason}`)
+    find_for_buyer: (order, reason) =>
+        both('The dispute was decided for the buyer', `The buyer gets ${total(order)} back. Reason: ${reason}`),
+    find_for_seller: (order, reason) =>
+        both('The dispute was decided for the seller', `The seller gets ${share(order)}. Reason: ${reason}`)
 };
 
 function noticeTo(order: OrderRow, party: OrderParty, [title, body]: Words): Notice {
     const user_id = order[`${party}_id`];
-    return { user_id, order_id: order.id, kind: 'order_update', title, body: `${order.listing.title}\n${body}`, email: true };
+    return {
+        user_id,
+        order_id: order.id,
+        kind: 'order_update',
+        title,
+        body: `${order.listing.title}\n${body}`,
+        email: true
+    };
 }
 
 /** Tells those whom a step concerns. Whoever took it knows already, but a buyer still gets a receipt. */
@@ -113,9 +147,15 @@ export function reminderNotice(order: OrderRow, party: OrderParty): Notice {
                   'Has your part arrived?',
                   `Your money goes to the seller on ${when(order.escrow_deadline)}. If the parcel has not come, open a "not received" dispute before then.`
               ]
-            : ['Time to ship is running out', `The order is cancelled and refunded unless it ships by ${when(shipBy(order))}.`];
+            : [
+                  'Time to ship is running out',
+                  `The order is cancelled and refunded unless it ships by ${when(shipBy(order))}.`
+              ];
     return { ...noticeTo(order, party, words), kind: 'escrow_deadline' };
 }
 
 export const lateChargeNotice = (order: OrderRow): Notice =>
-    noticeTo(order, 'buyer', ['A payment is being refunded', `It arrived after the order was cancelled, so ${total(order)} is going back to you.`]);
+    noticeTo(order, 'buyer', [
+        'A payment is being refunded',
+        `It arrived after the order was cancelled, so ${total(order)} is going back to you.`
+    ]);

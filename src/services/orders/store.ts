@@ -37,7 +37,8 @@ export const lockOrder = (tx: Tx, id: string): Promise<OrderRow> =>
         .executeTakeFirstOrThrow(() => notFound('order'));
 
 /** The reminders that have not been sent, earliest first. */
-export const unsentReminders = (order: OrderRow) => reminderTimes(order).filter(({ at }) => at > (order.reminded_at ?? ''));
+export const unsentReminders = (order: OrderRow) =>
+    reminderTimes(order).filter(({ at }) => at > (order.reminded_at ?? ''));
 
 /** Writes changes to a locked order, with the time at which the sweep should next look at it. */
 export async function saveOrder(tx: Tx, order: OrderRow, changes: OrderChanges): Promise<OrderRow> {
@@ -52,7 +53,10 @@ export async function saveOrder(tx: Tx, order: OrderRow, changes: OrderChanges):
 }
 
 /** The user's side of the order, if any. A seller knows nothing of an order until it is paid. */
-export function partyOf(order: Pick<OrderRow, 'buyer_id' | 'seller_id' | 'paid_at'>, userId: string): OrderParty | null {
+export function partyOf(
+    order: Pick<OrderRow, 'buyer_id' | 'seller_id' | 'paid_at'>,
+    userId: string
+): OrderParty | null {
     if (order.buyer_id === userId) return 'buyer';
     return order.seller_id === userId && order.paid_at ? 'seller' : null;
 }

@@ -27,11 +27,18 @@ export function toSummary(ctx: Reader, order: OrderRow, role: OrderSummary['role
 
 function ordersOf({ db }: Reader, userId: string, role: OrderParty) {
     const orders = db.selectFrom('orders').selectAll().where(`${role}_id`, '=', userId);
-    return role === 'seller' ? orders.where('paid_at', 'is not', null) : orders;
+    if (role === 'seller') return orders.where('paid_at', 'is not', null);
+    // A checkout that was given up before any money moved is not worth a row.
+    return orders.where((eb) => eb('status', '<>', 'cancelled').or('escrow', '<>', 'unpaid'));
 }
 
 /** The orders that are waiting for this user come first, and then the rest, each newest first. */
-export async function listOrders(ctx: Reader, userId: string, role: OrderParty, page: PageQuery): Promise<Page<OrderSummary>> {
+export async function listOrders(
+    ctx: Reader,
+    userId: string,
+    role: OrderParty,
+    page: PageQuery
+): Promise<Page<OrderSummary>> {
     const [inWaiting, before] = readCursor(page, z.tuple([z.boolean(), z.int()])) ?? [true, Number.MAX_SAFE_INTEGER];
     const wanted = pageSize(page) + 1;
     const read = (waiting: boolean, limit: number) =>

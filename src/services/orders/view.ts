@@ -43,7 +43,9 @@ async function readRelated({ db }: Reader, order: OrderRow): Promise<Related> {
             ${rowsOf('order_history')} as history, ${rowsOf('gateway_instructions')} as instructions,
             ${rowsOf('shipment_checks')} as checks, ${rowsOf('disputes')} as disputes,
             ${rowsOf('statements')} as statements, ${rowsOf('ratings')} as ratings
-        from users buyer, users seller where buyer.id = ${order.buyer_id} and seller.id = ${order.seller_id}`.execute(db);
+        from users buyer, users seller where buyer.id = ${order.buyer_id} and seller.id = ${order.seller_id}`.execute(
+        db
+    );
     return rows[0] as Related;
 }
 
@@ -55,13 +57,18 @@ const asRecord = <Item extends { seq: number; created_at: string }>(row: Item) =
 
 function toCheck(ctx: Reader, row: Row<'shipment_checks'>): ShipmentCheck {
     const { due_at, ...check } = asRecord(row);
-    const photos = storedFiles(ctx, row.photo_paths).map((file, i) => ({ ...file, label: CHECK_PHOTOS[i]?.label ?? '' }));
+    const photos = storedFiles(ctx, row.photo_paths).map((file, i) => ({
+        ...file,
+        label: CHECK_PHOTOS[i]?.label ?? ''
+    }));
     return { ...check, photos };
 }
 
 function toDispute(ctx: Reader, order: OrderRow, row: Row<'disputes'>, said: Row<'statements'>[]): Dispute {
     const { due_at, ...dispute } = asRecord(row);
-    const statements = said.map(asRecord).map(({ order_id, ...rest }) => ({ ...rest, photos: storedFiles(ctx, rest.photo_paths) }));
+    const statements = said
+        .map(asRecord)
+        .map(({ order_id, ...rest }) => ({ ...rest, photos: storedFiles(ctx, rest.photo_paths) }));
     return {
         ...dispute,
         details: statements[0]?.details ?? '',
@@ -79,7 +86,9 @@ function toAttempt({ status, action_url, failure }: Instruction): PaymentAttempt
 
 function toTransfers(instructions: Instruction[]): Transfer[] {
     return instructions.flatMap(({ kind, amount_cents, status }) =>
-        kind === 'charge' || status === 'failed' ? [] : [{ kind, amount_cents, state: status === 'succeeded' ? 'sent' : status }]
+        kind === 'charge' || status === 'failed'
+            ? []
+            : [{ kind, amount_cents, state: status === 'succeeded' ? 'sent' : status }]
     );
 }
 
@@ -110,7 +119,12 @@ export async function toOrder(ctx: Reader, order: OrderRow, role: OrderSummary['
         check: check ? toCheck(ctx, check) : null,
         dispute: dispute ? toDispute(ctx, order, dispute, related.statements) : null,
         rating: rating ? asRecord(rating) : null,
-        timeline: related.history.map(({ step, status, at }) => ({ step, status, label: ORDER_STEPS[step].label, at: toTimestamp(at) })),
+        timeline: related.history.map(({ step, status, at }) => ({
+            step,
+            status,
+            label: ORDER_STEPS[step].label,
+            at: toTimestamp(at)
+        })),
         pickup_days: summary.actions.includes('book_pickup') ? pickupDays(order, summary.server_time) : [],
         label_url: selling && isOpen(order.status) ? signUrl(ctx, `/labels/${order.id}`) : null
     };

@@ -30,7 +30,8 @@ async function lockFor(tx: Tx, reviewer: Account, queue: Queue, id: string): Pro
     return subject;
 }
 
-const assertReason = (reason: string | null, needed = true) => assertValid(fieldErrors({ reason: reasonFault(reason, needed) }));
+const assertReason = (reason: string | null, needed = true) =>
+    assertValid(fieldErrors({ reason: reasonFault(reason, needed) }));
 
 /** Read under the item's lock, so that the version is that of exactly what is shown. */
 export async function readCase(ctx: Context, reviewer: Account, queue: Queue, id: string): Promise<ReviewCase> {
@@ -51,9 +52,16 @@ export function decide(
         const subject = await lockFor(tx, reviewer, queue, id);
         assertReason(reason, needsReason(queue, verdict));
         if (!subject.open) throw new Refusal('wrong_state', 'This has already been decided or withdrawn.');
-        if (subject.version !== version) throw new Refusal('stale_version', 'This has changed since you opened it. Look at it again.');
+        if (subject.version !== version)
+            throw new Refusal('stale_version', 'This has changed since you opened it. Look at it again.');
         await subject.decide({ approved: verdict === 'approve', reason, reviewerId: reviewer.id });
-        return logDecision(tx, reviewer, subject.sellerId, { queue, subject_id: id, subject_title: subject.title, verdict, reason });
+        return logDecision(tx, reviewer, subject.sellerId, {
+            queue,
+            subject_id: id,
+            subject_title: subject.title,
+            verdict,
+            reason
+        });
     });
 }
 
@@ -62,7 +70,13 @@ export function takeDownListing(ctx: Context, reviewer: Account, id: string, rea
         const subject = await lockFor(tx, reviewer, 'listings', id);
         assertReason(reason);
         await subject.decide({ approved: false, reason, reviewerId: reviewer.id });
-        const entry = { queue: 'listings', subject_id: id, subject_title: subject.title, verdict: 'take_down', reason } as const;
+        const entry = {
+            queue: 'listings',
+            subject_id: id,
+            subject_title: subject.title,
+            verdict: 'take_down',
+            reason
+        } as const;
         return logDecision(tx, reviewer, subject.sellerId, entry);
     });
 }
@@ -94,7 +108,13 @@ export function revokeSeller(ctx: Context, reviewer: Account, sellerId: string, 
         await decideApplication(tx, application, { approved: false, reason, reviewerId: reviewer.id });
         await withdrawUnshippedOrders(tx, sellerId);
         await rejectAllListings(tx, sellerId, reason);
-        const entry = { queue: 'sellers', subject_id: sellerId, subject_title: application.business_name, verdict: 'revoke', reason } as const;
+        const entry = {
+            queue: 'sellers',
+            subject_id: sellerId,
+            subject_title: application.business_name,
+            verdict: 'revoke',
+            reason
+        } as const;
         return logDecision(tx, reviewer, sellerId, entry);
     });
 }

@@ -5,7 +5,10 @@ import type { ListingRow } from '../listings';
 // Part numbers are groups of digits too, so digits count as a phone number only in a phone number's own shapes.
 const CONTACT_PATTERNS: Record<string, RegExp[]> = {
     'an email address': [/[\w.+-]{1,64} ?(?:@|[([]at[)\]]) ?[a-z][\w-]{0,63}(?:\.| ?[([]dot[)\]] ?)[a-z]{2,}/gi],
-    'a link': [/\b(?:https?:\/\/|www\.)\S{1,80}/gi, /\b[a-z][\w-]{2,63}\.(?:com|net|org|info|shop|biz|eu|de|fr|nl|jp|co\.[a-z]{2})\b/gi],
+    'a link': [
+        /\b(?:https?:\/\/|www\.)\S{1,80}/gi,
+        /\b[a-z][\w-]{2,63}\.(?:com|net|org|info|shop|biz|eu|de|fr|nl|jp|co\.[a-z]{2})\b/gi
+    ],
     'a phone number': [
         /(?<![\w-])\+\d(?:[ ().-]{0,2}\d){7,14}/g,
         /(?<![\w.-])(?:1[ .-])?(?:\([2-9]\d{2}\) ?|[2-9]\d{2}[ .-])[2-9]\d{2}[ .-]\d{4}(?![\w-])/g,
@@ -22,7 +25,8 @@ type Text = Pick<ListingRow, 'title' | 'description' | 'make' | 'model' | 'part_
 export function contactFlags({ title, description, make, model, part_number, also_fits }: Text): ListingFlag[] {
     const fitment = also_fits.flatMap((row) => [row.make, row.model]);
     const text = [title, description, make, model, part_number, ...fitment].join('\n').normalize('NFKC');
-    const isPartNumber = (match: string) => /^[\d .-]+$/.test(match) && cleanReference(match) === cleanReference(part_number ?? '');
+    const isPartNumber = (match: string) =>
+        /^[\d .-]+$/.test(match) && cleanReference(match) === cleanReference(part_number ?? '');
     const found = Object.entries(CONTACT_PATTERNS).flatMap(([what, patterns]) => {
         const match = patterns.flatMap((pattern) => text.match(pattern) ?? []).find((hit) => !isPartNumber(hit));
         return match ? [`${what} (“${match}”)`] : [];
@@ -52,7 +56,10 @@ async function reusedPhotos({ db }: Reader, paths: string[]): Promise<Set<string
 
 /** Hints for the reviewer, which never decide anything. Returns a function that gives each listing's flags. */
 export async function flagsFor(ctx: Reader, listings: ListingRow[]): Promise<(listing: ListingRow) => ListingFlag[]> {
-    const reused = await reusedPhotos(ctx, listings.flatMap((listing) => listing.photo_paths));
+    const reused = await reusedPhotos(
+        ctx,
+        listings.flatMap((listing) => listing.photo_paths)
+    );
     return (listing) => {
         const numbers = listing.photo_paths.flatMap((path, i) => (reused.has(path) ? [i + 1] : []));
         const detail = `Another seller has used the same picture as photo ${numbers.join(', ')}.`;

@@ -22,7 +22,8 @@ const decisions = ({ db }: Reader) =>
         .select(['decisions.id', 'seq', 'queue', 'subject_id', 'subject_title', 'verdict', 'reason', 'reviewer_id'])
         .select(['display_name as reviewer_name', 'decisions.created_at']);
 
-export const listDecisions = (ctx: Reader, page: PageQuery): Promise<Page<Decision>> => newestFirst(decisions(ctx), page);
+export const listDecisions = (ctx: Reader, page: PageQuery): Promise<Page<Decision>> =>
+    newestFirst(decisions(ctx), page);
 
 export async function sellerHistory(ctx: Reader, sellerId: string): Promise<SellerHistory> {
     const count = (queue: string, ...verdicts: Decision['verdict'][]) =>
@@ -40,5 +41,11 @@ export async function sellerHistory(ctx: Reader, sellerId: string): Promise<Sell
             .where('seller_id', '=', sellerId)
             .executeTakeFirstOrThrow()
     ]);
-    return { ...sellerSummary(seller), ...totals, email: seller.email, member_since: seller.created_at, recent_decisions: recent.items };
+    return {
+        ...sellerSummary(seller),
+        ...totals,
+        email: seller.email,
+        member_since: seller.created_at,
+        recent_decisions: recent.items
+    };
 }

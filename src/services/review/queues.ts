@@ -24,7 +24,10 @@ export function queueNamed(name: string): Queue {
 
 /** What is waiting in each queue, less the reviewer's own cases. */
 const waiting = ({ db }: Reader, reviewerId: string) => ({
-    applications: db.selectFrom('seller_applications').where('status', '=', sql.lit('pending')).where('user_id', '<>', reviewerId),
+    applications: db
+        .selectFrom('seller_applications')
+        .where('status', '=', sql.lit('pending'))
+        .where('user_id', '<>', reviewerId),
     listings: db.selectFrom('listings').where('queued_at', 'is not', null).where('seller_id', '<>', reviewerId),
     checks: db
         .selectFrom('shipment_checks')
@@ -118,14 +121,17 @@ export const CHECK_VERSION = 1;
 
 export async function countQueues(ctx: Reader, reviewerId: string): Promise<QueueCounts> {
     const queues = waiting(ctx, reviewerId);
-    const totals = (since: string) => [sql<number>`count(*)`.as('count'), sql<Timestamp | null>`min(${sql.ref(since)})`.as('oldest')] as const;
+    const totals = (since: string) =>
+        [sql<number>`count(*)`.as('count'), sql<Timestamp | null>`min(${sql.ref(since)})`.as('oldest')] as const;
     const queries = {
         applications: queues.applications.select(totals('created_at')),
         listings: queues.listings.select(totals('queued_at')),
         checks: queues.checks.select(totals('shipment_checks.created_at')),
         disputes: queues.disputes.select(totals('disputes.created_at'))
     };
-    const counts = await Promise.all(codesOf(QUEUE_LABELS).map(async (queue) => [queue, await queries[queue].executeTakeFirstOrThrow()]));
+    const counts = await Promise.all(
+        codesOf(QUEUE_LABELS).map(async (queue) => [queue, await queries[queue].executeTakeFirstOrThrow()])
+    );
     return { queues: Object.fromEntries(counts), server_time: ctx.clock.now() };
 }
 

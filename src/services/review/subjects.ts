@@ -29,7 +29,11 @@ async function lockThroughOrder<Item extends { order_id: string }>(tx: Tx, read:
     return { order, item: await read() };
 }
 
-const partiesOf = (order: OrderRow) => ({ title: order.listing.title, sellerId: order.seller_id, buyerId: order.buyer_id });
+const partiesOf = (order: OrderRow) => ({
+    title: order.listing.title,
+    sellerId: order.seller_id,
+    buyerId: order.buyer_id
+});
 
 export const LOCK_SUBJECT: Record<Queue, (tx: Tx, id: string) => Promise<Subject>> = {
     async applications(tx, id) {
@@ -60,15 +64,22 @@ export const LOCK_SUBJECT: Record<Queue, (tx: Tx, id: string) => Promise<Subject
                 listing: toListing(tx, listing),
                 flags: (await flagsFor(tx, [listing]))(listing),
                 second_look: listing.queued_at !== null && listing.status !== 'in_review',
-                approved: content && { content, photos: storedFiles(tx, content.photo_paths), changed: changedFields(content, listing) }
+                approved: content && {
+                    content,
+                    photos: storedFiles(tx, content.photo_paths),
+                    changed: changedFields(content, listing)
+                }
             }),
-            decide: ({ approved, reason }) => (approved ? approveListing(tx, locked) : rejectListing(tx, locked, reason))
+            decide: ({ approved, reason }) =>
+                approved ? approveListing(tx, locked) : rejectListing(tx, locked, reason)
         };
     },
 
     async checks(tx, id) {
         const row = tx.db.selectFrom('shipment_checks').selectAll().where('id', '=', id);
-        const { order, item: check } = await lockThroughOrder(tx, () => row.executeTakeFirstOrThrow(() => notFound('check')));
+        const { order, item: check } = await lockThroughOrder(tx, () =>
+            row.executeTakeFirstOrThrow(() => notFound('check'))
+        );
         return {
             ...partiesOf(order),
             version: CHECK_VERSION,
@@ -85,7 +96,9 @@ export const LOCK_SUBJECT: Record<Queue, (tx: Tx, id: string) => Promise<Subject
 
     async disputes(tx, id) {
         const row = tx.db.selectFrom('disputes').selectAll().where('id', '=', id);
-        const { order, item: dispute } = await lockThroughOrder(tx, () => row.executeTakeFirstOrThrow(() => notFound('dispute')));
+        const { order, item: dispute } = await lockThroughOrder(tx, () =>
+            row.executeTakeFirstOrThrow(() => notFound('dispute'))
+        );
         return {
             ...partiesOf(order),
             version: dispute.version,

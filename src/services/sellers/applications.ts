@@ -15,7 +15,8 @@ export const toApplication = (ctx: Reader, row: ApplicationRow): SellerApplicati
 export function applyToSell(ctx: Context, userId: string, input: ApplicationInput): Promise<SellerApplication> {
     return transact(ctx, async (tx) => {
         const { seller_status } = await lockAccount(tx, userId, 'update');
-        if (seller_status === 'pending') throw new Refusal('wrong_state', 'Your application is already with a reviewer.');
+        if (seller_status === 'pending')
+            throw new Refusal('wrong_state', 'Your application is already with a reviewer.');
         if (seller_status === 'approved') throw new Refusal('wrong_state', 'You are already an approved seller.');
         assertValid(applicationErrors(input));
         await attachUploads(tx, userId, 'document', input.document_paths);
@@ -66,9 +67,13 @@ export async function decideApplication(tx: Tx, application: ApplicationRow, rul
         .where('id', '=', user_id)
         .execute();
 
-    const refusal = application.status === 'approved' ? 'You can no longer sell' : 'Your seller application was rejected';
+    const refusal =
+        application.status === 'approved' ? 'You can no longer sell' : 'Your seller application was rejected';
     const words = ruling.approved
-        ? { title: 'You are approved to sell', body: 'You can now list parts. A reviewer checks each listing before it goes on sale.' }
+        ? {
+              title: 'You are approved to sell',
+              body: 'You can now list parts. A reviewer checks each listing before it goes on sale.'
+          }
         : { title: refusal, body: `Reason: ${ruling.reason}` };
     await notify(tx, [{ user_id, kind: 'seller_update', email: true, ...words }]);
 }

@@ -12,7 +12,11 @@ export async function readPayoutDetails(ctx: Reader, seller: Account): Promise<P
 export async function savePayoutDetails(ctx: Context, userId: string, input: PayoutInput): Promise<PayoutDetails> {
     assertValid(payoutErrors(input));
     const account_number = cleanReference(input.account_number);
-    const saved = await askProvider(ctx, 'payment service', ctx.gateway.savePayoutAccount({ ...input, account_number, userId }));
+    const saved = await askProvider(
+        ctx,
+        'payment service',
+        ctx.gateway.savePayoutAccount({ ...input, account_number, userId })
+    );
     if ('refused' in saved) throw invalid({ account_number: saved.refused });
     return transact(ctx, async (tx) => {
         const seller = await lockAccount(tx, userId, 'update');

@@ -55,5 +55,8 @@ export function shippingCoverage(ctx: Reader, seller: Account, parcel: Parcel): 
     assertValid(parcelErrors(parcel));
     const from = seller.seller_country ?? '';
     const reaches = (to: string) => shippingOptions(ctx, { from, to, parcel, qty: 1, currency: 'USD' }).length > 0;
-    return { domestic: reaches(from), international: Object.keys(COUNTRY_NAMES).some((to) => to !== from && reaches(to)) };
+    return {
+        domestic: reaches(from),
+        international: Object.keys(COUNTRY_NAMES).some((to) => to !== from && reaches(to))
+    };
 }

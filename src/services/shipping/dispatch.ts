@@ -1,4 +1,11 @@
-import { cleanReference, fieldErrors, trackingNumberFault, type BodyOf, type Order, type PostalAddress } from '@vintage-parts/contract';
+import {
+    cleanReference,
+    fieldErrors,
+    trackingNumberFault,
+    type BodyOf,
+    type Order,
+    type PostalAddress
+} from '@vintage-parts/contract';
 import { readAddress, type Account } from '../accounts';
 import { actOnOrder, upToDate } from '../escrow';
 import { askProvider, assertValid, invalid, Refusal, violates, type Context } from '../kernel';
@@ -11,7 +18,13 @@ async function readSale(ctx: Context, seller: Account, id: string): Promise<Orde
 }
 
 /** Records a shipment that the forwarder has accepted. A repeat of the same one changes nothing. */
-async function markShipped(ctx: Context, seller: Account, id: string, step: 'book_pickup' | 'enter_tracking', changes: OrderChanges) {
+async function markShipped(
+    ctx: Context,
+    seller: Account,
+    id: string,
+    step: 'book_pickup' | 'enter_tracking',
+    changes: OrderChanges
+) {
     try {
         return await actOnOrder(ctx, seller, id, step, async (tx) => ({ ...changes, poll_at: tx.now }));
     } catch (error) {
@@ -24,7 +37,12 @@ async function markShipped(ctx: Context, seller: Account, id: string, step: 'boo
     }
 }
 
-export async function bookPickup(ctx: Context, seller: Account, id: string, input: BodyOf<'POST /orders/:id/pickup'>): Promise<Order> {
+export async function bookPickup(
+    ctx: Context,
+    seller: Account,
+    id: string,
+    input: BodyOf<'POST /orders/:id/pickup'>
+): Promise<Order> {
     const order = await readSale(ctx, seller, id);
     if (order.pickup_date) return toOrder(ctx, order, 'seller');
     assertStep(order, 'book_pickup');
@@ -52,7 +70,12 @@ export async function bookPickup(ctx: Context, seller: Account, id: string, inpu
     }
 }
 
-export async function enterTracking(ctx: Context, seller: Account, id: string, input: BodyOf<'POST /orders/:id/tracking'>): Promise<Order> {
+export async function enterTracking(
+    ctx: Context,
+    seller: Account,
+    id: string,
+    input: BodyOf<'POST /orders/:id/tracking'>
+): Promise<Order> {
     const order = await readSale(ctx, seller, id);
     const { carrier } = order;
     const trackingNumber = cleanReference(input.tracking_number);
@@ -60,7 +83,9 @@ export async function enterTracking(ctx: Context, seller: Account, id: string, i
     assertStep(order, 'enter_tracking');
     assertValid(
         fieldErrors({
-            carrier: input.carrier.toLowerCase() !== carrier.toLowerCase() && `The buyer paid for ${carrier}, so ship with them.`,
+            carrier:
+                input.carrier.toLowerCase() !== carrier.toLowerCase() &&
+                `The buyer paid for ${carrier}, so ship with them.`,
             tracking_number: trackingNumberFault(trackingNumber)
         })
     );

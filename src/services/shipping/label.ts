@@ -10,7 +10,13 @@ export async function addressLabel(ctx: Reader, orderId: string): Promise<string
     if (!order.address || !isOpen(order.status)) throw notFound('label');
     const seller = sellerSummary(await readAccount(ctx, order.seller_id));
     const { name, line1, line2, city, region, postcode, country, phone } = order.address;
-    const lines = [line1, line2, [city, region, postcode].filter(Boolean).join(' '), countryName(country).toUpperCase(), phone];
+    const lines = [
+        line1,
+        line2,
+        [city, region, postcode].filter(Boolean).join(' '),
+        countryName(country).toUpperCase(),
+        phone
+    ];
     return htmlPage(
         'Address label',
         html`<section>

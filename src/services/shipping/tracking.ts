@@ -13,7 +13,16 @@ import type { IncomingHttpHeaders } from 'node:http';
 import { withinDeadline } from '../../providers/deadline';
 import type { ForwarderEvent } from '../../providers/forwarder';
 import { applyTimers } from '../escrow';
-import { earliestFirst, mapPage, Refusal, transact, withoutSeq, workDueRows, type Context, type Reader } from '../kernel';
+import {
+    earliestFirst,
+    mapPage,
+    Refusal,
+    transact,
+    withoutSeq,
+    workDueRows,
+    type Context,
+    type Reader
+} from '../kernel';
 import { lockOrder, saveOrder, takeStep, type OrderRow } from '../orders';
 
 const POLL_SECONDS = 3600;
@@ -40,7 +49,9 @@ export async function recordEvents(ctx: Context, orderId: string, reported: Forw
             .execute();
 
         // Custody is noted before the timers run, so that a parcel collected in time is not disputed for late news.
-        const inCustody = events.filter(({ code }) => CUSTODY_CODES.includes(code)).map(({ occurred_at }) => occurred_at);
+        const inCustody = events
+            .filter(({ code }) => CUSTODY_CODES.includes(code))
+            .map(({ occurred_at }) => occurred_at);
         if (inCustody.length) {
             const [collected_at] = [...inCustody, order.collected_at ?? tx.now].sort();
             order = await saveOrder(tx, order, { collected_at });
@@ -49,7 +60,9 @@ export async function recordEvents(ctx: Context, orderId: string, reported: Forw
 
         if (order.delivered_at || !events.some(({ code }) => code === 'delivered')) return;
         const changes = { delivered_at: tx.now, poll_at: null };
-        await (order.status === 'shipped' ? takeStep(tx, order, 'deliver', { changes }) : saveOrder(tx, order, changes));
+        await (order.status === 'shipped'
+            ? takeStep(tx, order, 'deliver', { changes })
+            : saveOrder(tx, order, changes));
     });
 }
 
@@ -59,7 +72,9 @@ async function poll(ctx: Context, { id, carrier, tracking_number }: OrderRow): P
 }
 
 export const pollForwarder = (ctx: Context): Promise<void> =>
-    workDueRows(ctx, { table: 'orders', dueColumn: 'poll_at', leaseSeconds: POLL_SECONDS }, (order) => poll(ctx, order));
+    workDueRows(ctx, { table: 'orders', dueColumn: 'poll_at', leaseSeconds: POLL_SECONDS }, (order) =>
+        poll(ctx, order)
+    );
 
 /** Asks the forwarder once more before an order is disputed for never having been collected. */
 export async function pollIfUncollected(ctx: Context, order: OrderRow): Promise<void> {
@@ -73,7 +88,11 @@ export async function receiveWebhook(ctx: Context, headers: IncomingHttpHeaders,
     if (!events) throw new Refusal('unauthenticated', 'The signature is wrong.');
     const numberOf = (event: ForwarderEvent) => cleanReference(event.trackingNumber);
     for (const number of new Set(events.map(numberOf))) {
-        const order = await ctx.db.selectFrom('orders').select('id').where('tracking_number', '=', number).executeTakeFirst();
+        const order = await ctx.db
+            .selectFrom('orders')
+            .select('id')
+            .where('tracking_number', '=', number)
+            .executeTakeFirst();
         const own = events.filter((event) => numberOf(event) === number);
         if (order) await recordEvents(ctx, order.id, own);
     }
@@ -81,5 +100,8 @@ export async function receiveWebhook(ctx: Context, headers: IncomingHttpHeaders,
 
 export async function listTracking({ db }: Reader, orderId: string, page: PageQuery): Promise<Page<TrackingEvent>> {
     const events = db.selectFrom('tracking_events').selectAll().where('order_id', '=', orderId);
-    return mapPage(await earliestFirst(events, ['tracking_events', 'occurred_at'], { limit: LIMITS.pageSize, ...page }), withoutSeq);
+    return mapPage(
+        await earliestFirst(events, ['tracking_events', 'occurred_at'], { limit: LIMITS.pageSize, ...page }),
+        withoutSeq
+    );
 }
