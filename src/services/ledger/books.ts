@@ -70,7 +70,7 @@ const readAccounts = ({ db }: Reader, afterSeq: number): Promise<Account[]> =>
             ).as('entries'),
             jsonArrayFrom(
                 selectFrom('gateway_instructions')
-                    .select(['id', 'kind', 'status', 'amount_cents'])
+                    .select(['id', 'kind', 'gateway_instructions.status', 'amount_cents'])
                     .whereRef('order_id', '=', 'orders.id')
             ).as('instructions')
         ])
