@@ -63,8 +63,12 @@ export function approximateMoney(cents: number, from: string, to: string, rates:
 }
 
 /** Reads a typed or pasted price, such as "12,50" or "$1,234.56", as minor units. */
-export const parseMoney = (typed: string, currency: string): Parsed =>
-    parseScaled(typed.replace(new RegExp(`[$€£¥￥円]|${currency}`, 'gi'), ''), currencyDecimals(currency));
+export function parseMoney(typed: string, currency: string): Parsed {
+    // Its own sign as we show it, such as "CA$" or "₹".
+    const sign = formatMoney(0, currency).replace(/[\d.\s]/g, '');
+    const amount = typed.toUpperCase().replace(currency, '').replace(sign, '');
+    return parseScaled(amount.replace(/[$€£¥￥円]/g, ''), currencyDecimals(currency));
+}
 
 /** An amount as it stands in a price field. */
 export const moneyToText = (cents: number, currency: string): string => scaledToText(cents, currencyDecimals(currency));
