@@ -67,7 +67,33 @@ const SHIPPING = {
     otherwise: 'An order ships once, after its pre-shipment check is approved.'
 } as const;
 
-const STEPS = {
+export type OrderStep =
+    | 'pay'
+    | 'abandon'
+    | 'expire'
+    | 'submit_check'
+    | 'approve_check'
+    | 'reject_check'
+    | 'book_pickup'
+    | 'enter_tracking'
+    | 'cancel'
+    | 'withdraw'
+    | 'miss_shipping'
+    | 'deliver'
+    | 'confirm_receipt'
+    | 'end_inspection'
+    | 'reach_deadline'
+    | 'open_dispute'
+    | 'dispute_uncollected'
+    | 'add_statement'
+    | 'escalate'
+    | 'return_at_deadline'
+    | 'find_for_buyer'
+    | 'find_for_seller'
+    | 'rate';
+
+/** Every way an order can change. The server's guards and timers, `actions` and the timeline all read this table. */
+export const ORDER_STEPS: Readonly<Record<OrderStep, StepRule>> = {
     pay: {
         by: ['buyer'],
         from: ['pending_payment'],
@@ -186,14 +212,9 @@ const STEPS = {
         otherwise: 'An order can be rated once it is completed.',
         guard: (order) => order.rated && 'You have already rated this order.'
     }
-} as const satisfies Record<string, StepRule>;
+};
 
-export type OrderStep = keyof typeof STEPS;
-
-/** Every way an order can change. The server's guards and timers, `actions` and the timeline all read this table. */
-export const ORDER_STEPS: Readonly<Record<OrderStep, StepRule>> = STEPS;
-
-const STEP_NAMES = Object.keys(STEPS) as OrderStep[];
+const STEP_NAMES = Object.keys(ORDER_STEPS) as OrderStep[];
 
 /** Why the order's state forbids this step, or null if it allows it. */
 export function stepRefusal(order: OrderFacts, step: OrderStep): string | null {

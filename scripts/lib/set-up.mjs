@@ -34,7 +34,9 @@ const buildReplySchemas = () =>
             ...generator.createSchema('ErrorReply').definitions
         };
         const { Calls, ...components } = JSON.parse(
-            JSON.stringify(definitions).replaceAll('#/definitions/', '#/components/schemas/')
+            JSON.stringify(definitions)
+                .replaceAll('#/definitions/', '#/components/schemas/')
+                .replaceAll(/Page<(\w+)>/g, 'Page_of_$1')
         );
         const replies = Object.entries(Calls.properties).map(([call, { properties }]) => [call, properties.reply]);
         writeFileSync(

@@ -14,6 +14,12 @@ export interface SandboxPayment {
     currency: string;
 }
 
+export interface SandboxParcel {
+    order_id: string;
+    title: string;
+    tracking_number: string;
+}
+
 export interface SandboxMail {
     to: string;
     subject: string;
@@ -102,7 +108,7 @@ export interface Calls {
 
     'POST /sandbox/clock': { body: { advance_hours: number }; reply: { now: Timestamp } };
     /** Orders that have a tracking number and are still open, newest first. */
-    'GET /sandbox/parcels': { reply: Page<{ order_id: string; title: string; tracking_number: string }> };
+    'GET /sandbox/parcels': { reply: Page<SandboxParcel> };
     'POST /sandbox/tracking': {
         body: { order_id: string; code: TrackingCode; occurred_at?: Timestamp };
         reply: Page<Orders.TrackingEvent>;
