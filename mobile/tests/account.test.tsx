@@ -52,7 +52,7 @@ test('signing in follows the link that was opened, and lasts until the server en
     await signIn(user.email, 'not the password');
     await sees(/the password is wrong/);
     await signIn(` ${user.email.toUpperCase()} `, password);
-    await sees('No addresses yet');
+    await sees(/12 Piston Road/);
 
     await startApp();
     await control('Search parts');
