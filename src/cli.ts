@@ -8,6 +8,8 @@ import { createLogger } from './config/logger';
 import { LIVE_ENVIRONMENT, readEnvironment, SANDBOX_ENVIRONMENT } from './config/settings';
 import { SetupError } from './config/setup-error';
 import { openLive } from './live';
+import { checkForwarder, checkGateway, type Finding } from './providers/conformance';
+import { loadForwarder, loadGateway } from './providers/operator-module';
 import { id } from './routes/fields';
 import { openSandbox, runSandbox, SANDBOX_DEFAULTS, type SandboxOptions } from './sandbox';
 import { runServer } from './server';
@@ -110,6 +112,22 @@ withData(program.command('money').description('act on stuck money').command('ret
             }
         });
     });
+
+function printFindings(findings: Finding[]): void {
+    for (const { rule, fault } of findings) console.log(fault ? `FAIL  ${rule}\n      ${fault}` : `ok    ${rule}`);
+    if (findings.some(({ fault }) => fault)) process.exitCode = 1;
+}
+
+const check = program.command('check').description('try a provider module of your own, on a test account');
+check
+    .command('gateway <module>')
+    .requiredOption('--good-token <token>', 'a payment token that succeeds with no step by the buyer')
+    .requiredOption('--declined-token <token>', 'a payment token that is declined')
+    .action(async (path: string, tokens) => printFindings(await checkGateway(await loadGateway(path), tokens)));
+check
+    .command('forwarder <module>')
+    .requiredOption('--carrier <name>', 'a carrier on your rate cards that ships within the US')
+    .action(async (path: string, options) => printFindings(await checkForwarder(await loadForwarder(path), options)));
 
 program
     .parseAsync()

@@ -1,0 +1,42 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Market } from './market';
+import { CLI, freePort } from './sandbox-process';
+
+export const PROVIDER_MODULES = {
+    GATEWAY_MODULE: join(__dirname, 'modules/gateway.mjs'),
+    FORWARDER_MODULE: join(__dirname, 'modules/forwarder.mjs')
+};
+
+/** Asks until the answer is truthy, and returns it. */
+export async function until(ask) {
+    for (let tries = 0; tries < 1200; tries++) {
+        const answer = await ask();
+        if (answer) return answer;
+        await sleep(50);
+    }
+    throw new Error(`Gave up waiting for ${ask}`);
+}
+
+/** Runs the built command line with these settings and no others. */
+export function command(args, env = {}) {
+    const child = spawn(process.execPath, [CLI, ...args], { env });
+    let output = '';
+    for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
+    return { child, output: () => output, ended: once(child, 'close').then(([code]) => ({ code, output })) };
+}
+
+export async function startLive(env) {
+    const port = await freePort();
+    const { child, output, ended } = command(['serve'], { ...env, PORT: String(port) });
+    await until(() => output().includes('"Ready"') || child.exitCode !== null);
+    if (child.exitCode !== null) throw new Error(`The service did not start: ${output()}`);
+    const url = `http://127.0.0.1:${port}`;
+    function stop() {
+        child.kill('SIGTERM');
+        return ended;
+    }
+    return { url, market: new Market(url), output, stop };
+}
