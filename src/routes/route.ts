@@ -1,6 +1,6 @@
 import type { BodyOf, Call, ParamOf, QueryOf, ReplyOf } from '@vintage-parts/contract';
 import type { Request, RequestHandler, Response } from 'express';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { Guard } from '../middleware/guards';
 import type { Limit } from '../middleware/rate-limits';
 import { invalid, notFound, type Context } from '../services/kernel';

@@ -22,7 +22,7 @@ export interface Photo {
 const unsupported = (message: string) => new Refusal('unsupported_file', message);
 const DAMAGED = 'This picture is damaged or cut short. Export it again, or choose another.';
 
-/** Refuses, from the header alone, what is not worth decoding. Returns the size in megapixels. */
+/** Refuses, from the header alone, what is not worth decoding. Returns its share of the budget. */
 async function inspect(bytes: Buffer, accepted: string): Promise<number> {
     if (/^ftyp(hei[cxms]|hev[cxms]|m[is]f1)/.test(bytes.toString('latin1', 4, 12))) {
         throw unsupported('HEIC photos cannot be read. Export it as JPEG, or set the camera to "Most Compatible".');
@@ -37,7 +37,8 @@ async function inspect(bytes: Buffer, accepted: string): Promise<number> {
     if (size > BUDGET) {
         throw new Refusal('too_large', `This picture has ${Math.ceil(size)} megapixels, and the limit is ${BUDGET}.`);
     }
-    return size;
+    // A progressive picture is held whole while it is decoded, so a large one goes alone.
+    return Math.min(BUDGET, Math.max(BUDGET / 4, Math.ceil(header.isProgressive ? size * 3 : size)));
 }
 
 /** Which way the brightness clearly slopes across a coarse grid. Resizing or saving again leaves it the same. */
@@ -54,7 +55,7 @@ async function fingerprintOf(picture: Sharp): Promise<string | null> {
 /** Turns a photo upright and saves it again without its metadata, with a thumbnail. */
 export async function preparePhoto(bytes: Buffer, accepted: string): Promise<Photo> {
     if (!bytes.length) throw unsupported('This file is empty.');
-    const weight = Math.min(BUDGET, Math.max(BUDGET / 4, Math.ceil(await inspect(bytes, accepted))));
+    const weight = await inspect(bytes, accepted);
     return megapixels.runExclusive(async () => {
         const inside = { fit: 'inside', withoutEnlargement: true } as const;
         const full = await sharp(bytes, { failOn: 'truncated' })
