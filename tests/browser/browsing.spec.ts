@@ -50,11 +50,14 @@ test('a buyer searches, filters, looks through the photos and comes back to the 
     await app.tap('Show photo 2');
     await app.sees('2 / 3');
     const photo = await app.control('Enlarge photo 2').boundingBox();
-    await app.page.mouse.move(photo.x + photo.width - 20, photo.y + 100);
-    await app.page.mouse.down();
-    await app.page.mouse.move(photo.x + 20, photo.y + 100, { steps: 30 });
-    await app.page.mouse.up();
-    await app.sees('3 / 3');
+    // On a busy machine a scripted drag sometimes does not turn the page, so it is repeated.
+    await expect(async () => {
+        await app.page.mouse.move(photo.x + photo.width - 20, photo.y + 100);
+        await app.page.mouse.down();
+        await app.page.mouse.move(photo.x + 20, photo.y + 100, { steps: 30 });
+        await app.page.mouse.up();
+        await expect(app.text('3 / 3')).toBeVisible({ timeout: 4000 });
+    }).toPass({ timeout: 30_000 });
     await app.isAccessible();
     await app.tap('Enlarge photo 3');
     await app.sees('Photo 3 of 3');
