@@ -6,8 +6,8 @@ export const FEE_PERCENT = 5;
 export type ExchangeRates = Readonly<Record<string, number>>;
 
 // ISO 4217. Every other currency has two decimal places.
-const NO_DECIMALS = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF';
-const THREE_DECIMALS = 'BHD IQD JOD KWD LYD OMR TND';
+const NO_DECIMALS = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
+const THREE_DECIMALS = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
 
 export const currencyDecimals = (currency: string): number =>
     NO_DECIMALS.includes(currency) ? 0 : THREE_DECIMALS.includes(currency) ? 3 : 2;
@@ -66,8 +66,9 @@ export function approximateMoney(cents: number, from: string, to: string, rates:
 export function parseMoney(typed: string, currency: string): Parsed {
     // Its own sign as we show it, such as "CA$" or "₹".
     const sign = formatMoney(0, currency).replace(/[\d.\s]/g, '');
-    const amount = typed.toUpperCase().replace(currency, '').replace(sign, '');
-    return parseScaled(amount.replace(/[$€£¥￥円]/g, ''), currencyDecimals(currency));
+    // A space takes the sign's place, so that "12€50" is not read as 1250.
+    const amount = typed.toUpperCase().replace(currency, ' ').replace(sign, ' ');
+    return parseScaled(amount.replace(/[$€£¥￥円]/g, ' '), currencyDecimals(currency));
 }
 
 /** An amount as it stands in a price field. */

@@ -2,6 +2,9 @@ export type Parsed = { value: number; error?: undefined } | { value?: undefined;
 
 const GROUPED = /^[1-9]\d{0,2}(?:(?:([.,])\d{2,3})(?:\1\d{2,3})*)$/;
 
+// Between digits, a space or an apostrophe can only mark thousands. "12 50" and 5'6 are two numbers.
+const STRAY_GAP = /\d[\s'’]+(?!\d{3}(?!\d))\d/;
+
 /** Digits with thousands marks removed, or null if the marks are not where thousands marks go. */
 function ungrouped(text: string): string | null {
     if (/^\d*$/.test(text)) return text;
@@ -13,9 +16,10 @@ function ungrouped(text: string): string | null {
  * "1,234" is refused whenever a fraction is possible, since it could mean two numbers.
  */
 export function parseScaled(typed: string, decimals: number): Parsed {
-    const text = typed.normalize('NFKC').replace(/[\s'’]/g, '');
+    const spaced = typed.normalize('NFKC');
+    const text = spaced.replace(/\s|['’](?=\d)/g, '');
     const unreadable = { error: `Enter a number, such as ${decimals ? '12.50' : '1250'}.` };
-    if (!/^[\d.,]*\d[.,]?$/.test(text)) return unreadable;
+    if (STRAY_GAP.test(spaced) || !/^[\d.,]*\d[.,]?$/.test(text)) return unreadable;
     if (text.length > 20) return { error: 'That number is too large.' };
 
     const [, before = text, mark = '', after = ''] = /^(.*)([.,])(\d*)$/.exec(text) ?? [];

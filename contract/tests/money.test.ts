@@ -19,6 +19,8 @@ describe('a typed price', () => {
         ['12.50', 'EUR', 1250],
         ['12,5', 'EUR', 1250],
         ['12.', 'USD', 1200],
+        ['12, 50', 'EUR', 1250],
+        ['1\u202f000 000', 'JPY', 1000000],
         ['.99', 'USD', 99],
         ['19.99', 'USD', 1999],
         ['1.234,56', 'EUR', 123456],
@@ -41,6 +43,9 @@ describe('a typed price', () => {
         ['-5', 'USD', 'Enter a number'],
         ['1e3', 'USD', 'Enter a number'],
         ['1,2,3', 'USD', 'Enter a number'],
+        ['12 50', 'USD', 'Enter a number'],
+        ['12€50', 'EUR', 'Enter a number'],
+        ['1 2345', 'JPY', 'Enter a number'],
         ['9'.repeat(21), 'USD', 'too large']
     ])('"%s" in %s is refused with "%s"', (typed, currency, cause) =>
         expect(parseMoney(typed, currency)).toEqual({ error: expect.stringContaining(cause) })
