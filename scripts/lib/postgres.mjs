@@ -1,9 +1,8 @@
 import { execFileSync } from 'node:child_process';
-import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { freePort } from './free-port.cjs';
 import { findProgram } from './run.mjs';
 
 // Debian keeps the server's programs off the PATH.
@@ -21,11 +20,7 @@ function serverUser() {
 
 /** Runs the work with the URL of a scratch server from the system's install, and removes the server afterwards. */
 export async function withPostgres(settings, work) {
-    const probe = createServer().listen(0, '127.0.0.1');
-    await once(probe, 'listening');
-    const { port } = probe.address();
-    await once(probe.close(), 'close');
-
+    const port = await freePort();
     const [folder, user] = [mkdtempSync(join(tmpdir(), 'vintage-parts-postgres-')), serverUser()];
     if (user.uid) chownSync(folder, user.uid, user.gid);
     const tool = (name, ...args) =>

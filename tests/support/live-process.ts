@@ -2,8 +2,9 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { freePort } from '../../scripts/lib/free-port.cjs';
 import { Market } from './market';
-import { CLI, freePort } from './sandbox-process';
+import { CLI } from './sandbox-process';
 
 export const PROVIDER_MODULES = {
     GATEWAY_MODULE: join(__dirname, 'modules/gateway.mjs'),

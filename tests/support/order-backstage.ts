@@ -1,12 +1,12 @@
 /** What happens away from the screen in a test of orders: the other people, the clock and the gateway's record. */
 export function backstage(market) {
-    const asReviewer = async (request, body?) => market.call(await market.reviewer(), request, body);
+    const asReviewer = async (request) => market.call(await market.reviewer(), request);
     const ordersOf = async (buyer) => (await market.call(buyer, 'GET /orders?role=buyer')).items;
     return {
         ordersOf,
         order: (person, { id }) => market.call(person, `GET /orders/${id}`),
-        passHours: (advance_hours) => asReviewer('POST /sandbox/clock', { advance_hours }),
-        report: ({ id }, code) => asReviewer('POST /sandbox/tracking', { order_id: id, code }),
+        passHours: (advance_hours) => market.advance(advance_hours),
+        report: (order, code) => market.track(order, code),
         edit: (seller, { id }, changes) => market.call(seller, `PATCH /listings/${id}`, changes),
 
         /** Each movement at the gateway for these orders, oldest first: "charge 12500". */
@@ -19,10 +19,7 @@ export function backstage(market) {
                 .map(({ kind, amount_cents }) => `${kind} ${amount_cents}`);
         },
 
-        async decide(queue, { id }, verdict, reason?) {
-            const { version } = await asReviewer(`GET /review/${queue}/${id}`);
-            await asReviewer(`POST /review/${queue}/${id}/${verdict}`, { version, reason });
-        },
+        decide: (queue, { id }, verdict, reason?) => market.decide(queue, id, verdict, reason),
 
         /** One part at 100.00 dollars, which costs 20.00 to ship to the buyer. */
         async partOnSale(content = {}) {

@@ -1,20 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { freePort } from '../../scripts/lib/free-port.cjs';
 import { PASSWORD } from './market';
 
 export const CLI = join(__dirname, '../../dist/cli.js');
-
-export async function freePort() {
-    const probe = createServer().listen(0, '127.0.0.1');
-    await once(probe, 'listening');
-    const { port } = probe.address() as AddressInfo;
-    await once(probe.close(), 'close');
-    return port;
-}
 
 /** The built sandbox as a process of its own. Its data is removed at the stop, unless the folder was given. */
 export async function startSandbox({ data = '', env = {}, flags = ['--empty', '--no-rate-limit'] } = {}) {

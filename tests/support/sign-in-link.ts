@@ -2,7 +2,7 @@
 export async function signInLink(market, email) {
     const reviewer = await market.reviewer();
     // This finishes all work that is due, mail included.
-    await market.call(reviewer, 'POST /sandbox/clock', { advance_hours: 0 });
+    await market.advance(0);
     const { items } = await market.call(reviewer, `GET /sandbox/mail?to=${encodeURIComponent(email)}`);
     return items[0].text.match(/\/sign-in\?\S+/)[0];
 }
