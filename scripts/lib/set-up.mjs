@@ -14,8 +14,8 @@ export async function buildServer() {
     const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
     await build({
         absWorkingDir: ROOT,
-        entryPoints: ['src/cli.ts'],
-        outfile: 'dist/cli.js',
+        entryPoints: { cli: 'src/cli.ts', 'shrink-process': 'src/services/uploads/shrink-process.ts' },
+        outdir: 'dist',
         bundle: true,
         platform: 'node',
         target: 'node20',
@@ -23,8 +23,8 @@ export async function buildServer() {
     });
 }
 
-/** JSON Schemas of the API's replies, for the OpenAPI page. */
-const buildReplySchemas = () =>
+/** JSON Schemas of the API's replies, by call, for the OpenAPI page. */
+export const buildReplySchemas = () =>
     unlessCurrent('dist/.schemas', ['contract/src'], 'Describing the API…', async () => {
         const { createGenerator } = await import('ts-json-schema-generator');
         const path = join(ROOT, 'contract/src/api/*.ts');
@@ -47,7 +47,7 @@ const buildReplySchemas = () =>
 
 const APP_SOURCES = ['contract/src', 'mobile/src', 'mobile/App.tsx', 'mobile/app.json', 'package-lock.json'];
 
-const buildWebApp = () =>
+export const buildWebApp = () =>
     unlessCurrent('dist/web/.built', APP_SOURCES, 'Building the app for the browser…', () =>
         run('expo', ['export', '--platform', 'web', '--output-dir', '../dist/web'], { cwd: 'mobile' })
     );

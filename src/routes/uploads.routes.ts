@@ -13,7 +13,6 @@ export const uploadRoutes = [
         'POST /uploads',
         signedIn,
         { summary: 'Upload a photo or document', query: purpose, readBody: readFile, status: 201, limits: ['upload'] },
-        ({ ctx, actor, query, request }) =>
-            saveUpload(ctx, actor.id, query.purpose, request.file?.buffer ?? Buffer.alloc(0))
+        ({ ctx, actor, query, request }) => saveUpload(ctx, actor.id, query.purpose, request.file?.path ?? '')
     )
 ];

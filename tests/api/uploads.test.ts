@@ -21,24 +21,40 @@ const upload = (purpose, bytes) =>
         .auth(seller.token, { type: 'bearer' })
         .attach('file', bytes, 'photo.jpg');
 
-test('a photo is stored upright, without its metadata, and with a thumbnail', async () => {
-    const exif = { IFD0: { Artist: 'Sample Rider' }, IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } };
-    const sideways = await canvas(1200, 600).withExif(exif).withMetadata({ orientation: 6 }).jpeg().toBuffer();
-    expect(sideways.includes('Sample Rider')).toBe(true);
-    const { url, thumbnail_url } = (await upload('listing', sideways).expect(201)).body;
-    for (const [file, width, height] of [
-        [url, 600, 1200],
-        [thumbnail_url, 240, 480]
-    ]) {
-        const stored = await sharp((await download(file)).body).metadata();
-        expect([stored.width, stored.height, stored.exif, stored.orientation]).toEqual([
-            width,
-            height,
-            undefined,
-            undefined
-        ]);
+/** A small CMYK JPEG whose header claims 10,000 by 10,000 pixels. */
+async function hugePrintFile() {
+    const bytes = await canvas(8, 8).toColourspace('cmyk').jpeg({ progressive: true }).toBuffer();
+    const frame = bytes.indexOf(Buffer.from([0xff, 0xc2]));
+    for (const side of [5, 7]) bytes.writeUInt16BE(10_000, frame + side);
+    return bytes;
+}
+
+// A large progressive picture is decoded by another process.
+test.each([false, true])(
+    'a photo is stored upright, bare and with a thumbnail (progressive: %s)',
+    async (progressive) => {
+        const exif = { IFD0: { Artist: 'Sample Rider' }, IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } };
+        const sideways = await canvas(4000, 2000)
+            .withExif(exif)
+            .withMetadata({ orientation: 6 })
+            .jpeg({ progressive })
+            .toBuffer();
+        expect(sideways.includes('Sample Rider')).toBe(true);
+        const { url, thumbnail_url } = (await upload('listing', sideways).expect(201)).body;
+        for (const [file, width, height] of [
+            [url, 1024, 2048],
+            [thumbnail_url, 240, 480]
+        ]) {
+            const stored = await sharp((await download(file)).body).metadata();
+            expect([stored.width, stored.height, stored.exif, stored.orientation]).toEqual([
+                width,
+                height,
+                undefined,
+                undefined
+            ]);
+        }
     }
-});
+);
 
 test.each([
     [
@@ -57,7 +73,15 @@ test.each([
     ['a PDF for a photo', () => PDF, 415, 'not a JPEG, PNG or WebP'],
     ['an empty file', () => Buffer.alloc(0), 415, 'empty'],
     ['an 11 MB file', () => Buffer.alloc(11 * 1024 * 1024), 413, '10 MB'],
-    ['a huge canvas', () => canvas(11_000, 10_000).png().toBuffer(), 413, '110 megapixels']
+    ['a huge canvas', () => canvas(11_000, 10_000).png().toBuffer(), 413, '110 megapixels'],
+    ['a ribbon', () => canvas(1_000_000, 1).png().toBuffer(), 413, '1000000 pixels long'],
+    ['a progressive print file that would be held whole', hugePrintFile, 413, 'ordinary JPEG'],
+    [
+        'a large PNG that is cut short',
+        async () => (await canvas(3000, 2000).png().toBuffer()).subarray(0, 9000),
+        415,
+        'cut short'
+    ]
 ])('%s is refused with its cause', async (_name, bytes, status, cause) => {
     expect(await upload('listing', await bytes())).toMatchObject({
         status,

@@ -1,5 +1,9 @@
 import { hoursAfter, type StoredFile, type UploadPurpose } from '@vintage-parts/contract';
+import { Semaphore } from 'async-mutex';
 import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
 import { lockAccount } from '../accounts';
 import { invalid, Refusal, transact, type Context, type Tx } from '../kernel';
 import { preparePhoto } from './photos';
@@ -8,22 +12,28 @@ import { storedFile, thumbnailPath } from './urls';
 // Long enough for a half-filled form that is kept on a phone.
 const UNATTACHED_HOURS = 30 * 24;
 
-async function prepare(bytes: Buffer, purpose: UploadPurpose) {
-    if (purpose === 'document' && bytes.subarray(0, 1024).includes('%PDF-')) {
-        if (bytes.includes('%%EOF')) return { extension: 'pdf', full: bytes, thumbnail: null, fingerprint: null };
-        throw new Refusal('unsupported_file', 'This PDF is cut short. Save it again, or choose another file.');
-    }
-    const accepted = purpose === 'document' ? 'a PDF, JPEG or PNG' : 'a JPEG, PNG or WebP picture';
-    return { extension: 'jpg', ...(await preparePhoto(bytes, accepted)) };
+// A PDF is kept as it came, so it passes through memory whole.
+const pdfsInMemory = new Semaphore(2);
+
+interface Content {
+    full: Buffer;
+    thumbnail?: Buffer;
+    fingerprint?: string | null;
 }
 
-export async function saveUpload(
+async function readPdf(file: string): Promise<Content> {
+    const full = await readFile(file);
+    if (full.includes('%%EOF')) return { full };
+    throw new Refusal('unsupported_file', 'This PDF is cut short. Save it again, or choose another file.');
+}
+
+async function store(
     ctx: Context,
     ownerId: string,
     purpose: UploadPurpose,
-    bytes: Buffer
+    extension: 'jpg' | 'pdf',
+    { full, thumbnail, fingerprint }: Content
 ): Promise<StoredFile> {
-    const { extension, full, thumbnail, fingerprint } = await prepare(bytes, purpose);
     const name = randomUUID();
     const path = `${purpose}/${name.slice(0, 2)}/${name}.${extension}`;
     // The row comes first, so that a crash leaves no file that the clean-up does not know.
@@ -43,6 +53,21 @@ export async function saveUpload(
     const small = thumbnailPath(path);
     await Promise.all([ctx.files.write(path, full), small && thumbnail && ctx.files.write(small, thumbnail)]);
     return storedFile(ctx, path);
+}
+
+/** Keeps what this file on disk holds, once its bytes show that it suits the purpose. */
+export async function saveUpload(
+    ctx: Context,
+    ownerId: string,
+    purpose: UploadPurpose,
+    file: string
+): Promise<StoredFile> {
+    const start = await buffer(createReadStream(file, { end: 1023 }));
+    if (purpose === 'document' && start.includes('%PDF-')) {
+        return pdfsInMemory.runExclusive(async () => store(ctx, ownerId, purpose, 'pdf', await readPdf(file)));
+    }
+    const accepted = purpose === 'document' ? 'a PDF, JPEG or PNG' : 'a JPEG, PNG or WebP picture';
+    return store(ctx, ownerId, purpose, 'jpg', await preparePhoto(file, start, accepted));
 }
 
 /** Keeps these files for good. Only their uploader may attach them, and only for their stated purpose. */

@@ -1,17 +1,21 @@
 import { LIMITS } from '@vintage-parts/contract';
-import { Semaphore } from 'async-mutex';
-import sharp, { type Sharp } from 'sharp';
+import { Mutex, Semaphore } from 'async-mutex';
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import sharp, { type Metadata, type Sharp } from 'sharp';
+import { packagePath } from '../../config/paths';
 import { Refusal } from '../kernel';
+import { FULL_SIDE, shrink, UNREADABLE } from './shrink';
 
-const FULL_SIDE = 2048;
 const THUMBNAIL_SIDE = 480;
 const READABLE_FORMATS = ['jpeg', 'png', 'webp'];
 
-sharp.cache(false);
+// These two bound the memory that decoding takes: it holds a band of whole rows, or all of a progressive picture.
+const LONGEST_SIDE = 30_000;
+const MOST_BYTES_HELD = 600e6;
 
-// Decoding can need the whole picture in memory, so uploads take turns by their size in megapixels.
-const BUDGET = LIMITS.filePixels / 1e6;
-const megapixels = new Semaphore(BUDGET);
+const inThisProcess = new Semaphore(2);
+const inAnotherProcess = new Mutex();
 
 export interface Photo {
     full: Buffer;
@@ -20,25 +24,47 @@ export interface Photo {
 }
 
 const unsupported = (message: string) => new Refusal('unsupported_file', message);
-const DAMAGED = 'This picture is damaged or cut short. Export it again, or choose another.';
+const damaged = () => unsupported('This picture is damaged or cut short. Export it again, or choose another.');
 
-/** Refuses, from the header alone, what is not worth decoding. Returns its share of the budget. */
-async function inspect(bytes: Buffer, accepted: string): Promise<number> {
-    if (/^ftyp(hei[cxms]|hev[cxms]|m[is]f1)/.test(bytes.toString('latin1', 4, 12))) {
+/** Why the picture is too large to decode, if it is. */
+function sizeFault({ width, height, channels, depth, format, isProgressive }: Metadata): string | false {
+    const [pixels, longest] = [width * height, Math.max(width, height)];
+    if (pixels > LIMITS.filePixels) {
+        return `This picture has ${Math.ceil(pixels / 1e6)} megapixels, and the limit is ${LIMITS.filePixels / 1e6}.`;
+    }
+    if (longest > LONGEST_SIDE) return `This picture is ${longest} pixels long, and the limit is ${LONGEST_SIDE}.`;
+    const held = isProgressive ? pixels * channels * (format === 'jpeg' || depth === 'ushort' ? 2 : 1) : 0;
+    return held > MOST_BYTES_HELD && 'This picture is too large to read. Export it as an ordinary JPEG, or smaller.';
+}
+
+/** Refuses, from the header alone, what is not worth decoding. `start` holds the file's first bytes. */
+async function readHeader(file: string, start: Buffer, accepted: string): Promise<Metadata> {
+    if (!start.length) throw unsupported('This file is empty.');
+    if (/^ftyp(hei[cxms]|hev[cxms]|m[is]f1)/.test(start.toString('latin1', 4, 12))) {
         throw unsupported('HEIC photos cannot be read. Export it as JPEG, or set the camera to "Most Compatible".');
     }
-    const header = await sharp(bytes, { limitInputPixels: false })
+    const header = await sharp(file, { limitInputPixels: false })
         .metadata()
         .catch((error: Error) =>
-            error.message.includes('unsupported image format') ? null : Promise.reject(unsupported(DAMAGED))
+            error.message.includes('unsupported image format') ? null : Promise.reject(damaged())
         );
     if (!header || !READABLE_FORMATS.includes(header.format)) throw unsupported(`This file is not ${accepted}.`);
-    const size = (header.width * header.height) / 1e6;
-    if (size > BUDGET) {
-        throw new Refusal('too_large', `This picture has ${Math.ceil(size)} megapixels, and the limit is ${BUDGET}.`);
-    }
-    // A progressive picture is held whole while it is decoded, so a large one goes alone.
-    return Math.min(BUDGET, Math.max(BUDGET / 4, Math.ceil(header.isProgressive ? size * 3 : size)));
+    const fault = sizeFault(header);
+    if (fault) throw new Refusal('too_large', fault);
+    return header;
+}
+
+/** A camera's JPEG is scaled as it is read, so it needs little memory at any size. */
+const isLight = ({ format, isProgressive, width, height }: Metadata) =>
+    (format === 'jpeg' && !isProgressive) || width * height <= FULL_SIDE ** 2;
+
+const shrinkHere = (file: string): Promise<Buffer> => shrink(file).catch(() => Promise.reject(damaged()));
+
+/** The allocator keeps much of what a heavy picture takes. Only the end of a process gives it all back. */
+async function shrinkElsewhere(file: string): Promise<Buffer> {
+    const options = { encoding: 'buffer', maxBuffer: 2 * LIMITS.fileBytes, timeout: 60_000 } as const;
+    const running = promisify(execFile)(process.execPath, [packagePath('dist', 'shrink-process.js'), file], options);
+    return (await running.catch((error) => Promise.reject(error.code === UNREADABLE ? damaged() : error))).stdout;
 }
 
 /** Which way the brightness clearly slopes across a coarse grid. Resizing or saving again leaves it the same. */
@@ -53,22 +79,15 @@ async function fingerprintOf(picture: Sharp): Promise<string | null> {
 }
 
 /** Turns a photo upright and saves it again without its metadata, with a thumbnail. */
-export async function preparePhoto(bytes: Buffer, accepted: string): Promise<Photo> {
-    if (!bytes.length) throw unsupported('This file is empty.');
-    const weight = await inspect(bytes, accepted);
-    return megapixels.runExclusive(async () => {
-        const inside = { fit: 'inside', withoutEnlargement: true } as const;
-        const full = await sharp(bytes, { failOn: 'truncated' })
-            .autoOrient()
-            .resize(FULL_SIDE, FULL_SIDE, inside)
-            .flatten({ background: 'white' })
-            .jpeg({ quality: 85 })
-            .toBuffer()
-            .catch(() => Promise.reject(unsupported(DAMAGED)));
+export async function preparePhoto(file: string, start: Buffer, accepted: string): Promise<Photo> {
+    const header = await readHeader(file, start, accepted);
+    const heavy = isLight(header) ? null : await inAnotherProcess.runExclusive(() => shrinkElsewhere(file));
+    return inThisProcess.runExclusive(async () => {
+        const full = heavy ?? (await shrinkHere(file));
         const thumbnail = await sharp(full)
-            .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, inside)
+            .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', withoutEnlargement: true })
             .jpeg({ quality: 78 })
             .toBuffer();
         return { full, thumbnail, fingerprint: await fingerprintOf(sharp(thumbnail)) };
-    }, weight);
+    });
 }
