@@ -16,7 +16,7 @@ import { offeredCurrencies } from '../rates';
 import { unindexListings } from '../search';
 import { assertApprovedSeller } from '../sellers';
 import { attachUploads } from '../uploads';
-import { lockListing, saveListing, statusAfter, toListing, type ListingRow } from './store';
+import { lockListing, saveListing, statusAfter, toListing, type ListingRow, type LockedListing } from './store';
 
 const rulesOf = (tx: Tx) => ({ currentYear: new Date(tx.now).getUTCFullYear(), currencies: offeredCurrencies(tx) });
 
@@ -43,7 +43,7 @@ function changeListing(
     ctx: Context,
     sellerId: string,
     id: string,
-    change: (tx: Tx, locked: Awaited<ReturnType<typeof lockOwn>>) => Promise<ListingRow>
+    change: (tx: Tx, locked: LockedListing) => Promise<ListingRow>
 ): Promise<Listing> {
     return transact(ctx, async (tx) => {
         const locked = await lockOwn(tx, sellerId, id);

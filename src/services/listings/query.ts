@@ -10,13 +10,11 @@ import {
     type QueryOf,
     type ShippingEstimate
 } from '@vintage-parts/contract';
-import { SetupError } from '../../config/setup-error';
 import { readAccount, type Account } from '../accounts';
-import { assertValid, mapPage, newestFirst, notFound, type Context, type Reader } from '../kernel';
-import { offeredCurrencies, shippingOptions } from '../rates';
-import { refreshSearchIndex } from '../search';
+import { assertValid, mapPage, newestFirst, notFound, type Reader } from '../kernel';
+import { shippingOptions } from '../rates';
 import { sellerSummary } from '../sellers';
-import { completeContent, readListing, searchable, selectListings, toListing, type ListingRow } from './store';
+import { completeContent, readListing, selectListings, toListing, type ListingRow } from './store';
 
 export async function listOwnListings(
     ctx: Reader,
@@ -62,30 +60,4 @@ export async function readListingDetail(
         seller: sellerSummary(seller),
         shipping_estimate: estimateShipping(ctx, listing, seller.seller_country, shipTo ?? viewer?.country)
     };
-}
-
-/** At start-up: checks that every live price has an exchange rate, and rebuilds the search index if it is stale. */
-export async function prepareCatalogue(ctx: Context): Promise<void> {
-    const orphan = await ctx.db
-        .selectFrom('listings')
-        .select('currency')
-        .where('status', 'in', ['in_review', ...APPROVED_STATUSES])
-        .where('currency', 'not in', offeredCurrencies(ctx))
-        .limit(1)
-        .executeTakeFirst();
-    if (orphan)
-        throw new SetupError(`Listings are priced in ${orphan.currency}, which the exchange rates lack. Add it back.`);
-
-    await refreshSearchIndex(ctx, async (tx, afterSeq, limit) => {
-        const rows = await selectListings(tx)
-            .innerJoin('users', 'users.id', 'listings.seller_id')
-            .select('seller_country')
-            .where('status', '=', 'active')
-            .where('publish_seq', '>', afterSeq)
-            .orderBy('publish_seq')
-            .limit(limit)
-            .forShare('listings')
-            .execute();
-        return rows.map((row) => searchable(row, row.seller_country));
-    });
 }

@@ -18,6 +18,11 @@ import { storedFiles } from '../uploads';
 
 export type ListingRow = Omit<Row<'listings'>, 'seq'> & { photo_paths: string[] };
 
+export interface LockedListing {
+    listing: ListingRow;
+    seller: Account;
+}
+
 export const photoPaths = sql<
     string[]
 >`array(select path from listing_photos where listing_id = listings.id order by position)`;
@@ -31,7 +36,7 @@ export const readListing = (ctx: Reader, id: string): Promise<ListingRow> =>
         .executeTakeFirstOrThrow(() => notFound('listing'));
 
 /** Locks a listing, and its seller against a revocation or deletion. */
-export async function lockListing(tx: Tx, id: string): Promise<{ listing: ListingRow; seller: Account }> {
+export async function lockListing(tx: Tx, id: string): Promise<LockedListing> {
     const row = tx.db.selectFrom('listings').select('seller_id').where('id', '=', id);
     const { seller_id } = await row.executeTakeFirstOrThrow(() => notFound('listing'));
     const seller = await lockUser(tx, seller_id, 'share');
@@ -71,7 +76,7 @@ export const statusAfter = (from: ListingStatus, ...steps: ListingStep[]): Listi
 /** Writes changes to a locked listing, and keeps the search index in step with it. */
 export async function saveListing(
     tx: Tx,
-    { listing, seller }: { listing: ListingRow; seller: Account },
+    { listing, seller }: LockedListing,
     changes: Updateable<Tables['listings']>
 ): Promise<ListingRow> {
     const saved = await tx.db

@@ -1,15 +1,9 @@
 import { contentOf, LISTING_STEPS, type ListingStep } from '@vintage-parts/contract';
 import { sql } from 'kysely';
-import type { Account } from '../accounts';
 import type { Tx } from '../kernel';
 import { notify } from '../notifications';
 import { announceListing, unindexListings } from '../search';
-import { saveListing, searchable, statusAfter, type ListingRow } from './store';
-
-interface Locked {
-    listing: ListingRow;
-    seller: Account;
-}
+import { saveListing, searchable, statusAfter, type ListingRow, type LockedListing } from './store';
 
 const tellSeller = (tx: Tx, { id, seller_id }: ListingRow, title: string, body: string, email = false) =>
     notify(tx, [{ user_id: seller_id, listing_id: id, kind: 'listing_update', title, body, email }]);
@@ -20,7 +14,7 @@ async function nextPublishSeq(tx: Tx): Promise<number> {
 }
 
 /** Passes a listing in review, or the edited text of one that stayed on sale. */
-export async function approveListing(tx: Tx, locked: Locked): Promise<void> {
+export async function approveListing(tx: Tx, locked: LockedListing): Promise<void> {
     const { listing, seller } = locked;
     const secondLook = listing.status !== 'in_review';
     // Its last unit can sell while an edit waits for review.
@@ -36,7 +30,7 @@ export async function approveListing(tx: Tx, locked: Locked): Promise<void> {
     await tellSeller(tx, listing, secondLook ? 'Your edit was approved' : 'Your listing was approved', listing.title);
 }
 
-export async function rejectListing(tx: Tx, locked: Locked, reason: string | null): Promise<void> {
+export async function rejectListing(tx: Tx, locked: LockedListing, reason: string | null): Promise<void> {
     const { listing } = locked;
     await saveListing(tx, locked, {
         status: statusAfter(listing.status, 'reject'),

@@ -1,14 +1,4 @@
-import {
-    checkErrors,
-    COUNTRY_NAMES,
-    formatMoney,
-    parcelErrors,
-    shipBy,
-    type CheckInput,
-    type Order,
-    type Parcel,
-    type ReplyOf
-} from '@vintage-parts/contract';
+import { checkErrors, formatMoney, shipBy, type CheckInput, type Order, type Parcel } from '@vintage-parts/contract';
 import type { Account } from '../accounts';
 import { actOnOrder } from '../escrow';
 import { assertValid, type Context, type Reader, type Tx } from '../kernel';
@@ -48,15 +38,4 @@ export function shippingWarning(ctx: Reader, order: OrderRow, box: Parcel): stri
     if (cost === undefined) return `This box is too large or heavy for ${carrier}.`;
     if (cost <= shipping_cents) return null;
     return `This box would cost ${formatMoney(cost, currency)} to ship, but the buyer paid ${formatMoney(shipping_cents, currency)}.`;
-}
-
-/** Whether any forwarder carries this parcel from the seller's country. */
-export function shippingCoverage(ctx: Reader, seller: Account, parcel: Parcel): ReplyOf<'GET /shipping/coverage'> {
-    assertValid(parcelErrors(parcel));
-    const from = seller.seller_country ?? '';
-    const reaches = (to: string) => shippingOptions(ctx, { from, to, parcel, qty: 1, currency: 'USD' }).length > 0;
-    return {
-        domestic: reaches(from),
-        international: Object.keys(COUNTRY_NAMES).some((to) => to !== from && reaches(to))
-    };
 }
