@@ -8,8 +8,8 @@ export interface Mail {
 
 export interface Mailer {
     send(mail: Mail): Promise<void>;
-    /** Removes any copies kept of mail to this address. */
-    forget?(address: string): Promise<void>;
+    /** Removes any copies kept of mail to this address, and of mail to anyone about these orders. */
+    forget?(address: string, orderIds: string[]): Promise<void>;
 }
 
 export function smtpMailer(url: string, from: string): Mailer {

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { recordEvents } from '../../src/services/shipping';
 import { ADDRESS, PASSWORD } from '../support/market';
 import { refusal } from '../support/refusal';
 import { startTestServer } from '../support/test-server';
@@ -88,6 +89,17 @@ test('a seller cannot leave until they have been paid', async () => {
     await addPayout(seller);
     await market.advance(0);
     expect((await leave(seller)).status).toBe(204);
+});
+
+test('a delivery that is reported after the buyer has left does not bring their name back', async () => {
+    const { seller, buyer, order } = await market.order('shipped');
+    await market.call(buyer, `POST /orders/${order.id}/confirm-receipt`);
+    expect((await leave(buyer)).status).toBe(204);
+    const event = { code: 'delivered', description: 'Signed for by Tappetson', location: '3 Dynamo Drive' } as const;
+    const occurredAt = server.ctx.clock.now();
+    await recordEvents(server.ctx, order.id, [{ ...event, trackingNumber: order.tracking_number, occurredAt }]);
+    expect((await market.call(seller, `GET /orders/${order.id}/tracking`)).items.at(-1).code).toBe('delivered');
+    expect(await placesHolding(['Tappetson', 'Dynamo Drive'])).toEqual([]);
 });
 
 test.each([

@@ -5,7 +5,7 @@ import { forgetSavedSearches, unindexListings } from '../search';
 
 const REMOVED = 'Removed when an account was deleted.';
 
-const ordersOf = ({ db }: Tx, userId: string) =>
+export const ordersOf = ({ db }: Tx, userId: string) =>
     db
         .selectFrom('orders')
         .select('id')

@@ -5,14 +5,13 @@ import { Refusal, transact, type Context, type Tx } from '../kernel';
 import { moneyOwedTo } from '../ledger';
 import { isOpen, takeStep } from '../orders';
 import { removeDiscardedUploads } from '../uploads';
-import { erasePerson } from './erasure';
+import { erasePerson, ordersOf } from './erasure';
 
 /** Cancels the unpaid orders that nobody is paying for. Any other open order stops the deletion. */
 async function closeOrders(tx: Tx, userId: string): Promise<void> {
-    const orders = await tx.db
-        .selectFrom('orders')
+    const orders = await ordersOf(tx, userId)
+        .clearSelect()
         .selectAll()
-        .where(({ or }) => or({ buyer_id: userId, seller_id: userId }))
         .where('status', 'in', OPEN_STATUSES)
         .orderBy('seq')
         .forNoKeyUpdate()
@@ -28,7 +27,7 @@ async function closeOrders(tx: Tx, userId: string): Promise<void> {
 }
 
 export async function deleteAccount(ctx: Context, actor: Actor): Promise<void> {
-    await transact(ctx, async (tx) => {
+    const orderIds = await transact(ctx, async (tx) => {
         const account = await lockAccount(tx, actor.id, 'update');
         await closeOrders(tx, actor.id);
         const owed = (await moneyOwedTo(tx, actor.id)).map(({ amount_cents, currency }) =>
@@ -41,8 +40,9 @@ export async function deleteAccount(ctx: Context, actor: Actor): Promise<void> {
             );
         }
         await erasePerson(tx, account);
+        return (await ordersOf(tx, actor.id).execute()).map(({ id }) => id);
     });
-    await ctx.mailer.forget?.(actor.email ?? '');
+    await ctx.mailer.forget?.(actor.email ?? '', orderIds);
     // The account is gone either way, and the regular clean-up takes any file that this misses.
     await removeDiscardedUploads(ctx).catch((err) => ctx.log.error({ err }, 'Files could not be removed'));
 }

@@ -12,6 +12,7 @@ import {
 import type { IncomingHttpHeaders } from 'node:http';
 import { withinDeadline } from '../../providers/deadline';
 import type { ForwarderEvent } from '../../providers/forwarder';
+import { readAccount } from '../accounts';
 import { applyTimers } from '../escrow';
 import {
     earliestFirst,
@@ -23,12 +24,17 @@ import {
     type Context,
     type Reader
 } from '../kernel';
-import { lockOrder, saveOrder, takeStep, type OrderRow } from '../orders';
+import { isOpen, lockOrder, saveOrder, takeStep, type OrderRow } from '../orders';
 
 const POLL_SECONDS = 3600;
 
 /** A label or an exception does not show that the forwarder ever had the parcel. */
 export const CUSTODY_CODES: readonly TrackingCode[] = ['picked_up', 'in_transit', 'out_for_delivery', 'delivered'];
+
+async function hasDeletedParty(ctx: Reader, { buyer_id, seller_id }: OrderRow): Promise<boolean> {
+    const parties = [await readAccount(ctx, buyer_id), await readAccount(ctx, seller_id)];
+    return parties.some(({ deleted_at }) => deleted_at);
+}
 
 /** Repeats and late arrivals never move an order backwards, restart the 48 hours or end a dispute. */
 export async function recordEvents(ctx: Context, orderId: string, reported: ForwarderEvent[]): Promise<void> {
@@ -42,9 +48,11 @@ export async function recordEvents(ctx: Context, orderId: string, reported: Forw
     }));
     await transact(ctx, async (tx) => {
         let order = await lockOrder(tx, orderId);
+        // A parcel can arrive after its order has closed and an account on it is deleted.
+        const anonymous = !isOpen(order.status) && (await hasDeletedParty(tx, order));
         await tx.db
             .insertInto('tracking_events')
-            .values(events)
+            .values(anonymous ? events.map((event) => ({ ...event, description: '', location: null })) : events)
             .onConflict((conflict) => conflict.doNothing())
             .execute();
 
