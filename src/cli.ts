@@ -9,9 +9,10 @@ import { LIVE_ENVIRONMENT, readEnvironment, SANDBOX_ENVIRONMENT } from './config
 import { SetupError } from './config/setup-error';
 import { openLive } from './live';
 import { checkForwarder, checkGateway, type Finding } from './providers/conformance';
+import { assertWritable } from './providers/files';
 import { loadForwarder, loadGateway } from './providers/operator-module';
 import { id } from './routes/fields';
-import { openSandbox, runSandbox, SANDBOX_DEFAULTS, type SandboxOptions } from './sandbox';
+import { databaseFolder, openSandbox, runSandbox, SANDBOX_DEFAULTS, type SandboxOptions } from './sandbox';
 import { runServer } from './server';
 import { setReviewer } from './services/accounts';
 import type { Context } from './services/kernel';
@@ -47,7 +48,7 @@ async function openExisting({ data }: { data: string }): Promise<Context> {
             )
             .finally(() => db.destroy());
         if (mode === 'live') return openLive(readEnvironment(LIVE_ENVIRONMENT), stop.signal);
-    } else if (!existsSync(data)) {
+    } else if (!existsSync(databaseFolder(data))) {
         throw new SetupError(`There is no sandbox in ${data}. Give its folder with --data, or set DATABASE_URL.`);
     }
     return openSandbox(env, { ...SANDBOX_DEFAULTS, data }, stop.signal);
@@ -72,9 +73,10 @@ withData(program.command('sandbox'))
 program
     .command('serve')
     .description('run the live service, with settings from the environment')
-    .action(() => {
+    .action(async () => {
         stopOnSignal();
         const env = readEnvironment(LIVE_ENVIRONMENT);
+        await assertWritable(env.FILES_DIR);
         const address = { host: env.HOST, port: env.PORT };
         return using(openLive(env, stop.signal), (ctx) =>
             runServer(ctx, address, () => ctx.log.info(address, 'Ready'))

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { systemClock } from './config/clock';
 import { connectDatabase } from './config/database';
 import { readExchangeRates } from './config/exchange-rates';
@@ -27,6 +28,9 @@ export async function openLive(env: LiveEnvironment, stopping: AbortSignal): Pro
 
     const log = createLogger(env.LOG_LEVEL ?? 'info');
     const db = connectDatabase(env.DATABASE_URL, log, env.DATABASE_POOL_SIZE);
+    await sql`select`.execute(db).catch(({ message, code }) => {
+        throw new SetupError(`The database in DATABASE_URL cannot be opened: ${message || code}`);
+    });
     return {
         ...rates,
         db,

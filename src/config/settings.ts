@@ -59,7 +59,10 @@ export const LIVE_ENVIRONMENT = common.extend({
     RATE_CARDS_FILE: text('the path of your rate cards'),
     EXCHANGE_RATES_FILE: text('the path of your exchange rates'),
     SMTP_URL: url(/^smtps?$/, 'an smtp:// or smtps:// URL'),
-    MAIL_FROM: z.string().optional(),
+    MAIL_FROM: z
+        .string()
+        .refine((from) => !emailFault(/<(.*)>$/.exec(from)?.[1] ?? from), 'must be an address, or Name <address>')
+        .optional(),
     FILES_DIR: z.string().default('files'),
     HOST: z.string().default('127.0.0.1'),
     PORT: wholeNumber(1, 65535).default(3000)

@@ -4,9 +4,9 @@ import type { Logger } from 'pino';
 import { Refusal } from '../services/kernel';
 import { REQUEST_ID_HEADER } from './request-log';
 
-// PostgreSQL's classes for a lost connection or a server that is stopping or starting, and the socket's own codes.
+// PostgreSQL's classes for a lost connection or a server that is full, stopping or starting, then the socket's codes.
 const DATABASE_DOWN =
-    /^(08|57P0|ECONNREFUSED|ECONNRESET|EPIPE)|^Connection terminated|timeout exceeded when trying to connect/;
+    /^(08|53300|57P0|E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN))|^Connection terminated|not queryable|timeout exceeded when trying to connect/;
 
 function asRefusal(error: Error & { code?: string; status?: number; type?: string }): Refusal {
     if (error instanceof Refusal) return error;

@@ -9,7 +9,7 @@ import { Refusal, type Context } from '../services/kernel';
 const WINDOW_MINUTES = 15;
 
 const byAddress = (request: Request) => ipKeyGenerator(request.ip ?? '');
-const byEmail = (request: Request) => cleanEmail(String(request.body?.email));
+const byEmail = ({ body }: Request) => (typeof body?.email === 'string' ? cleanEmail(body.email) : '');
 const byUser = (_request: Request, response: Response) => String(response.locals.actor.id);
 
 /** How many requests each key may make in a window. */

@@ -1,4 +1,4 @@
-import { codesOf, hoursAfter, TRACKING_LABELS, trackingNumberFault } from '@vintage-parts/contract';
+import { codesOf, dayOf, hoursAfter, TRACKING_LABELS, trackingNumberFault } from '@vintage-parts/contract';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -125,7 +125,7 @@ export function checkForwarder(forwarder: Forwarder, { carrier }: { carrier: str
     async function withBooking(work: (trackingNumber: string, request: PickupRequest) => Promise<void>) {
         const shipment = { orderId: randomUUID(), carrier };
         const parcel = { weight_g: 1000, length_mm: 200, width_mm: 150, height_mm: 100 };
-        const date = hoursAfter(realTime(), 48).slice(0, 10);
+        const date = dayOf(hoursAfter(realTime(), 48));
         const request = { ...shipment, date, parcel, from: SAMPLE_ADDRESS, to: SAMPLE_ADDRESS };
         await work(await book(request), request).finally(() => withinDeadline(forwarder.cancelPickup(shipment)));
     }

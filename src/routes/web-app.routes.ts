@@ -1,5 +1,5 @@
 import express, { Router } from 'express';
-import { sep } from 'node:path';
+import { relative, sep } from 'node:path';
 
 const SERVER_PATHS = /^\/(api|files|labels|gateway|_expo|assets)\//;
 
@@ -10,9 +10,7 @@ export const webAppRouter = (root: string): Router =>
             express.static(root, {
                 // The names in these folders hold a hash of the content.
                 setHeaders(response, path) {
-                    const hashed = [`${sep}_expo${sep}`, `${sep}assets${sep}`].some((part) =>
-                        path.slice(root.length).includes(part)
-                    );
+                    const hashed = ['_expo', 'assets'].some((folder) => relative(root, path).startsWith(folder + sep));
                     response.setHeader('Cache-Control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
                 }
             })

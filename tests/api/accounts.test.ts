@@ -152,4 +152,25 @@ describe('rate limits', () => {
         const email = newEmail();
         expect(await statusesOf(6, () => askForLink(email))).toEqual([...Array(5).fill(202), 429]);
     });
+
+    test('a session can guess its password ten times at most', async () => {
+        const [person, other] = [await market.buyer(), await market.buyer()];
+        const change = (who, current_password) =>
+            market.attempt(who, 'PUT /me/password', { password: NEW_PASSWORD, current_password });
+        expect(await statusesOf(11, () => change(person, 'a wrong guess'))).toEqual([...Array(10).fill(422), 429]);
+        expect((await change(other, PASSWORD)).status).toBe(200);
+    });
+
+    test('one person may upload 600 files', async () => {
+        const [person, other] = [await market.buyer(), await market.buyer()];
+        await market.upload(person, 'listing');
+        await server.ctx.db.updateTable('rate_limits').set({ hits: 599 }).execute();
+        await market.upload(person, 'listing');
+        await expect(market.upload(person, 'listing')).rejects.toThrow(/429.*rate_limited/);
+        expect(await market.upload(other, 'listing')).toMatch(/^listing\//);
+    });
+
+    test('an email that is not text is refused as a field', async () => {
+        expect(await signIn({ toString: 1 })).toMatchObject(invalidField('email'));
+    });
 });

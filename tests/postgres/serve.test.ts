@@ -36,6 +36,7 @@ beforeAll(async () => {
         EXCHANGE_RATES_FILE: join(__dirname, '../../data/exchange-rates.json'),
         FILES_DIR: join(folder, 'files'),
         GATEWAY_RECORDS: folder,
+        MAIL_FROM: 'Sample Parts <mail@example.com>',
         TRUSTED_PROXIES: '1'
     };
     db = connect(env.DATABASE_URL);
@@ -69,6 +70,24 @@ test('names every missing setting, and every part that cannot be loaded', async 
         expect(unset.output).toContain(`${name} is missing`);
     }
     for (const path of Object.values(parts)) expect(unloadable.output).toContain(path);
+});
+
+test('says in one line when it cannot keep files, send as MAIL_FROM or open the database', async () => {
+    const faults = [
+        [{ FILES_DIR: join(__filename, 'files') }, /^Files cannot be kept in .*\n$/],
+        [{ MAIL_FROM: 'Vintage Parts' }, /MAIL_FROM must be an address.*\n$/],
+        [{ DATABASE_URL: `${env.DATABASE_URL}_typo` }, /^The database .* does not exist\n$/]
+    ] as const;
+    for (const [changes, output] of faults) {
+        expect(await run(['serve'], changes)).toEqual({ code: 1, output: expect.stringMatching(output) });
+    }
+});
+
+test('does not take an unrelated folder for a sandbox with clean books', async () => {
+    expect(await command(['books', '--data', folder]).ended).toEqual({
+        code: 1,
+        output: expect.stringContaining('There is no sandbox')
+    });
 });
 
 test('refuses a sandbox’s database', async () => {

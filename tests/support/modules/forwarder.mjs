@@ -1,9 +1,9 @@
-// An operator's forwarder module for tests. It carries nothing.
+// An operator's forwarder module for tests. It carries nothing. A method may return a value or a promise of it.
 const numberOf = (orderId) => orderId.replaceAll('-', '').toUpperCase();
 
 export default () => ({
     bookPickup: async ({ orderId }) => ({ trackingNumber: numberOf(orderId) }),
-    cancelPickup: async () => undefined,
+    cancelPickup: () => undefined,
     follow: async ({ orderId, trackingNumber }) => trackingNumber === numberOf(orderId),
     track: async () => [],
     readWebhook: async () => null
