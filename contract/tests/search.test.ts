@@ -53,7 +53,41 @@ const KINDS = {
             '1255002 | 11 12 1 255 002'
         ],
         ['Valve 11121255001', '1255001 | 11 12 1 255 001', '255001'],
-        ['Bolt 1/4 x 1.5', '1/4 | 1,5 | 1/4 bolt', '14 | 15']
+        ['Bolt 1/4 x 1.5', '1/4 | 1,5 | 1/4 bolt', '14 | 15'],
+        ['Lever 2H2-83922-00', '2h2 | 83922 | 2H2 83922', 'h2 | 00'],
+        ['Washer 90417-360-000', '90417-360 | 90417 360 000', '360 | washer 360'],
+        ['Cover 11341 MCA 000', '11341-MCA | 11341-mca-000', '11341-MCA-010'],
+        ['Weight 20G 4KG-25398-10-00', '4KG 25398 10 00 | 4KG 25398 10', '4KG 25398 20 00 | 4KG 25398 10 10'],
+        ['Seal 509/21380/09', '509-21380-09', '509-21380-00'],
+        ['Ball 96211-20000', '96211-20000-00', '96211-20000-01'],
+        ['Gasket 5X4 11351 00', '5X4-11351-00-00 | 5x41135100 | 5x4', '5X4-11351-01'],
+        ['Stud 45998 73 x2', '45998-73 | 4599873', '45998-74'],
+        ['DT250 plug 150-18328-00', '150 18328 00', '250 18328 00'],
+        ['Screw 4/035', '4.035 | 4-035', '4/036'],
+        ['Harley gasket 16770-48B', 'h-d 16770 48b', '16770-66']
+    ],
+    sizes: [
+        [
+            'Tyre 3.50-10',
+            '3.50x10 | 3.50 x 10 | 3,50-10 | 350x10 | 350-10 | 3.50 10 | 3.50×10 tire | 3.50 | 3.5x10',
+            '3.00-10 | 3.50-8 | 3.50x18 | 35010 | 350'
+        ],
+        ['Ribbed 3.25H19', '3.25-19 | 325x19 | 19', '3.25-18'],
+        ['Tube 3.25/3.50-19', '3.50x19 | 3.25', '3.50-18'],
+        ['Tyre 100/90H19', '100/90-19 | 100/90 19 | 100/90x19 | 100/90', '100/90-18 | 110/90-19'],
+        ['Bolt M10 x 1.25 x 80mm', 'm10x1.25 | 10x1,25x80 | M10-1.25 | m10 | 80mm | 10 mm', '10x125 | m10x1.5 | 125'],
+        ['Nut 5/16" x 26 CEI', '5/16x26 | 5/16-26 | 5/16 26 | 5/16 cei', '5/16-24 | 5.16 | 516'],
+        ['Stud 1/4 x 1-1/2', '1/4x1 1/2 | ¼ x 1½', '1/4x1 | 1.4 | 1/2'],
+        ['Chain 530-110', '530x110 | 530 110 | 530 chain', '530x100 | 520x110'],
+        ['Bearing 6204-2RS 20x47x14', '6204 | 6204 2rs | 20 x 47 x 14 mm | 20*47*14', '6205 | 47x20x14 | 20x47x12'],
+        ['Piston +.020', '0.020 | +20 | +020 | 20 thou | 020 | piston 20 | +0.020"', '+40 | .040 | 0.20'],
+        ['Rings 0.50mm oversize', '.50 | 0.5 | 0,5 mm | +0.50 o/s', '0.25 | 50 | 5mm | 50mm'],
+        ['CB450 washer 6mm', '6 mm | washer 6', '450 mm | 16mm'],
+        ['Mikuni VM 34mm', 'vm34 | vm 34 | 34 mm', 'vm36'],
+        ['Shocks CB 350 x 2', 'cb350', 'cb360'],
+        ['Sprocket 17T', '17 tooth | 17 teeth', '18 tooth'],
+        ['Sprocket 19 tooth', '19t', '20t'],
+        ['Triumph 650 rim 19"', '650cc | 650 cc | 19 inch | 19in', '750cc | 18 inch']
     ],
     "Triumph's old numbers": [
         ['Tappet 70-6864', 'E6864 | e-6864 | E 6864 | E.6864', 'F6864 | E6865'],
@@ -91,6 +125,13 @@ const KINDS = {
         ['Gold Star seat', 'goldstar | Gold-Star | star gold', 'goldwing'],
         ['Goldstar seat', 'gold star | gold st', 'gold wing'],
         ['Yamaha75-79XS650', 'XS650 | yamaha xs 650 | Yamaha75-79XS650 | 1977 xs650', 'XS65 | 1980'],
+        ['Honda S90 gasket', 'honda s90 | honda s 90 | gasket s-90', 'honda s65'],
+        ['Kawasaki H1 H2 S1 Z1 F7 clip', 'kawasaki s1 | h2 | z1 | h1 s1 | f7', 'h2s | h1s | z1f'],
+        ['T100/T120/T140 R80/R100/R90', 't120 | t140 | r100', 't120t | r100r'],
+        ['Ducati 750 GT 860 GT', '750gt | 860gt', '900gt'],
+        ['ATC185 TRX125', 'atc 185', 'atc 125'],
+        ['YL2 YL2C', 'yl2c yl2', 'yl1'],
+        ['Norton Mk 1/2, BMW R 75.5', 'mk1 | r75/5', 'r75/6'],
         ['B.S.A. A65', 'bsa | a65 | a 65 | BSA65 a65', 'a6']
     ],
     "dealers' shorthand": [
@@ -103,6 +144,7 @@ const KINDS = {
         ['T120/140 A50/65', 't140 | a65', 'a120'],
         ['Triumph T100 500', 't100 500', 't500'],
         ['CB750/75 CB750 100 jet XS650 750cc', 'cb750', 'cb75 | cb100 | xs750'],
+        ['Plug KZ ZX KZ750', 'kz750', 'zx750'],
         ['XS650 750-11111-00', 'xs650', 'xs750'],
         [
             'Honda CB750 K0-K6 1969-76 NOS points cover 30370-300-000',
@@ -113,14 +155,20 @@ const KINDS = {
     years: [
         [
             { year_from: 1969, year_to: 1975, model: 'CB750' },
-            "1972 | '72 | ’72 | 1969 | 1975 cb750 | cb750 1975 | cb 750 '72 | 72 cb750 | 1974-78 | cb 1972",
-            "1968 | '76 | 72 | 97-1972 | 1976-78 | 1972 mm | E1972"
+            "1972 | '72 | ’72 | 1969 | 1975 cb750 | cb750 1975 | cb 750 '72 | 72 cb750 | cb750 72 | 1974-78 | cb 1972",
+            "1968 | '76 | 72 | 97-1972 | 1976-78 | 1972 mm | E1972 | cb750 77 | cb750 72 mm"
         ],
         ["Fits '63-'70", '1965', '1971'],
         ['Fits 1963 to 1970', "'65", '1962'],
         ['Bush 70-1972', '70-1972 | 70 1972 | E1972', '1972'],
         ['Bush 97-1234 for 1972', '1972', '97 1972 | 97-1972'],
         ['Honda 90 for 1972', 'honda 90 1972', '1990'],
+        ['FLH 72-76 switch', "1974 flh | '73 | 74 flh | flh 72-76", '1977'],
+        ['Seal 85-88/92-95 and 02-05', '1986 | 1993 | 2003', '1990 | 1999'],
+        ['CB750F 1975-78', 'cb750f 76', 'cb750f 74'],
+        ['Clip 1968-2016', '1990', '1967'],
+        ['Ring 670D2010', '670D2010', '2010'],
+        [{ title: 'Main jet', model: 'CB750', year_from: 1969, year_to: 1978 }, 'cb750 jet', 'cb750 75 main jet'],
         ['CT70-90 clamp 60-75 mm', 'ct90', '1980 | 1965']
     ],
     words: [
@@ -137,6 +185,23 @@ const KINDS = {
         ['Cover for K2', 'cover k2 | cover for the k2', 'fork'],
         ['Cover, 12V', '12 volt | 12v', '6v'],
         ["Rider's handbook", "riders | rider's | rider", 'ride on']
+    ],
+    'words with other senses': [
+        ['Cam chain', 'cam | timing chain | camshaft chain', 'camshaft'],
+        ['Inlet cam', 'camshaft', 'cam chain'],
+        ['Master cylinder', 'cylinder | master cyl | cyl', 'barrel'],
+        ['Cylinder, bored', 'barrel | jug', 'head'],
+        ['Crash bars', 'bars | engine guard', 'handlebar'],
+        ['Saddle bags', 'saddle | panniers', 'seat'],
+        ['Starter motor', 'motor', 'engine'],
+        ['CBR900RR lever', 'cbr 900 rr', 'rear']
+    ],
+    'parts books': [
+        ['PIN, PISTON', 'gudgeon pin | wrist pin', 'split pin'],
+        ['STAND-MAIN', 'centre stand', 'side stand'],
+        ['ARM,SWING', 'swingarm | swinging arm', 'rocker arm'],
+        ['COVER, R. CRANKCASE', 'right crankcase cover | rh | cover r crankcase', 'left'],
+        ['Tank, oil pump', 'oil pump', 'oiltank']
     ],
     nicknames: [
         [{ make: 'Triumph', model: 'T140 Bonneville' }, 'bonnie | Bonny', 'beezer'],
@@ -223,7 +288,7 @@ test('only unknown words of letters may hold a typo', () => {
     expect(wordsOneTypoFrom('fxrs')).not.toContain('fxrt');
 });
 
-test.each(['1 ', 'a1', 'cb/', '1-2 ', '㎯㌀', 'cb350/360/'])('text made of %j stays small', (piece) => {
+test.each(['1 ', 'a1', 'cb/', '1-2 ', '㎯㌀', 'cb350/360/', '.5x'])('text made of %j stays small', (piece) => {
     const numbered = (length) =>
         Array.from({ length }, (_, i) => piece + (i % 997))
             .join('')

@@ -3,7 +3,8 @@ import { CATEGORY_LABELS } from '../labels';
 import { convertCents, type ExchangeRates } from '../money';
 import { piecesOf } from './pieces';
 import { parseQuery, type Clause, type Completion } from './query';
-import { addTerms, addWholeTerms } from './terms';
+import { remembered } from './remembered';
+import { addAll, addTerms, addWholeTerms } from './terms';
 import { overlappingYears, yearTerms } from './years';
 
 /** What search reads of a listing. A card will do, though it lacks the description. */
@@ -17,16 +18,24 @@ export const fieldTerm = (field: TextField, term: string): string => (field === 
 
 export const fitmentsOf = (listing: Fitment & { also_fits: Fitment[] }): Fitment[] => [listing, ...listing.also_fits];
 
+const filterTerms = (field: TextField) =>
+    remembered((name): readonly string[] => {
+        const terms = new Set<string>();
+        addWholeTerms(terms, piecesOf(name), 'name');
+        return [...terms].map((term) => fieldTerm(field, term));
+    });
+const [makeTerms, modelTerms] = [filterTerms('make'), filterTerms('model')];
+
+/** The terms by which a query finds a make, a model or a category. */
+const queryTerms = remembered((name): readonly string[] => {
+    const terms = new Set<string>();
+    addTerms(terms, name, 'name');
+    return [...terms];
+});
+
 /** The terms of one fitment row, for the make, model and year filters. */
-export function fitmentTerms(row: Fitment): Set<string> {
-    const terms = new Set(yearTerms(row.year_from, row.year_to));
-    for (const field of ['make', 'model'] as const) {
-        const own = new Set<string>();
-        addWholeTerms(own, piecesOf(row[field]), 'name');
-        for (const term of own) terms.add(fieldTerm(field, term));
-    }
-    return terms;
-}
+export const fitmentTerms = (row: Fitment): Set<string> =>
+    new Set([...yearTerms(row.year_from, row.year_to), ...makeTerms(row.make), ...modelTerms(row.model)]);
 
 /** A listing as search sees it. */
 export interface SearchEntry {
@@ -36,7 +45,7 @@ export interface SearchEntry {
 }
 
 /** An amount in millionths of a US cent, so that no two prices in one currency become equal. */
-export const comparablePrice = (cents: number, currency: string, rates: ExchangeRates): number =>
+const comparablePrice = (cents: number, currency: string, rates: ExchangeRates): number =>
     Math.min(convertCents(cents * 1e6, currency, 'USD', rates), Number.MAX_SAFE_INTEGER);
 
 export function searchEntry(listing: SearchSubject, rates: ExchangeRates): SearchEntry {
@@ -44,10 +53,9 @@ export function searchEntry(listing: SearchSubject, rates: ExchangeRates): Searc
     const fitments = rows.map(fitmentTerms);
     const terms = new Set(EQUALITY_FILTERS.map((field) => `${field}:${listing[field]}`));
     for (const row of fitments) for (const term of row) terms.add(term);
-    for (const name of new Set(rows.flatMap(({ make, model }) => [make, model]))) addTerms(terms, name, 'name');
-    for (const text of [listing.title, CATEGORY_LABELS[listing.category], listing.description ?? '']) {
-        addTerms(terms, text, 'prose');
-    }
+    for (const { make, model } of rows) for (const name of [make, model]) addAll(terms, queryTerms(name));
+    addAll(terms, queryTerms(CATEGORY_LABELS[listing.category]));
+    for (const text of [listing.title, listing.description ?? '']) addTerms(terms, text, 'prose');
     addTerms(terms, listing.part_number ?? '', 'part_number');
     // A currency that the operator has withdrawn has no rate. Its listings stay findable, as the dearest.
     const price = rates[listing.currency]

@@ -1,4 +1,5 @@
 import { isLetters, isNumber, isTight, isWord, isYear, type Piece } from './pieces';
+import { SMALLEST_ENGINE } from './units';
 import { isModelLetters } from './vocabulary';
 import { isMeasure, yearsAt } from './years';
 
@@ -15,6 +16,8 @@ function seriesBefore(pieces: readonly Piece[], at: number): string[] {
         const [piece, next] = [pieces[i], pieces[i + 1]];
         if (!isModelLetters(piece) || !next || !follows(next) || (piece.gap === 'none' && series.length)) break;
         if (series.length && piece.text.length === 1 && !isListed(next)) break;
+        // In "KZ ZX KZ750", the first two are whole families.
+        if (series.includes(piece.text)) return series.slice(0, 1);
         series.push(piece.text);
     }
     return series;
@@ -47,13 +50,16 @@ function variantAt(pieces: readonly Piece[], at: number): { letters: string; dig
 }
 
 /** Every variant in a list or range that starts at `start`, and where the list ends. */
-function variantsFrom(pieces: readonly Piece[], start: number): { variants: string[]; end: number } {
+function variantsFrom(pieces: readonly Piece[], start: number, series: string[]): { variants: string[]; end: number } {
     const variants: string[] = [];
     let last = { letters: '', digit: '' };
     let at = pieces[start]?.text === 'four' ? start + 1 : start;
     for (let piece = pieces[at]; piece && follows(piece); piece = pieces[at]) {
         const variant = variantAt(pieces, at);
         if (!variant) break;
+        const isSmall = Number(pieces[start - 1]?.text) < SMALLEST_ENGINE;
+        const isAnotherModel = variant.length === 2 && piece.gap !== 'none' && (isSmall || series.includes(piece.text));
+        if (isAnotherModel) break;
         const letters = variant.letters || last.letters;
         const isRange = piece.separator.includes('-') && letters === last.letters && last.digit !== '';
         const between = isRange ? '0123456789'.slice(Number(last.digit), Number(variant.digit)) : '';
@@ -71,7 +77,7 @@ export function modelsListedAt(pieces: readonly Piece[], at: number): string[] {
     const series = seriesBefore(pieces, at);
     const models: string[] = [];
     for (let size: Piece | undefined = first, i = at; size && series.length;) {
-        const { variants, end } = variantsFrom(pieces, i + 1);
+        const { variants, end } = variantsFrom(pieces, i + 1, series);
         for (const letters of series)
             for (const variant of ['', ...variants]) models.push(letters + size.text + variant);
         models.push(...variants.filter((variant) => /^\D+\d$/.test(variant)));

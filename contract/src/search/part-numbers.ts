@@ -29,7 +29,8 @@ export function partNumberForms(pieces: readonly Piece[]): string[] {
     const number = joined(pieces);
     if (number.length < 7 || number.length > 16 || !/\d{3}$|\d{5}.*\d$/.test(number)) return [];
     // Longer forms are indexed, where shorter ones might be looked for, so that -00 can never find -01.
-    const forms = (number.endsWith('0000') ? [] : ['00', '000', '0000']).map((zeros) => number + zeros);
+    const isPadded = number.length >= 12 && number.endsWith('0000');
+    const forms = (isPadded ? [] : ['00', '000', '0000']).map((zeros) => number + zeros);
     if (/^\d{11}$/.test(number)) forms.push(number.slice(-7));
     // Written without breaks, it is taken to have them where the Japanese makes put them.
     if (number.length >= 10 && pieces.slice(1).every(({ gap }) => gap === 'none')) {

@@ -1,10 +1,12 @@
+import { plainSize, SIZE } from './sizes';
+
 /** What stands between a piece and the one before it. Nothing is ever joined across a `stop`. */
 export type Gap = 'none' | 'mark' | 'space' | 'stop';
 
-/** A stretch of digits, of letters, or of a script that is written without spaces. */
+/** A stretch of digits, of letters or of a script that is written without spaces, or a whole size such as 6x20. */
 export interface Piece {
     text: string;
-    kind: 'number' | 'letters' | 'unspaced';
+    kind: 'number' | 'letters' | 'unspaced' | 'size';
     gap: Gap;
     /** The characters of the gap. */
     separator: string;
@@ -15,9 +17,13 @@ const LONGEST_TEXT = 6000;
 const LONGEST_PIECE = 40;
 
 const UNSPACED = '\\u0e01-\\u0e4e\\u3005\\u3041-\\u3096\\u30a1-\\u30fa\\u30fc\\u3400-\\u9fff\\uac00-\\ud7a3';
-const PIECE = new RegExp(`(\\d+)|([${UNSPACED}]+)|(?:[a-z]|(?![\\d${UNSPACED}])[\\p{L}\\p{N}]\\p{M}*)+`, 'gu');
+const LETTER = `(?:[a-z]|(?![\\d${UNSPACED}])[\\p{L}\\p{N}]\\p{M}*)`;
+const PIECE = new RegExp(`(${SIZE})|(\\d+)|([${UNSPACED}]+)|${LETTER}+`, 'gu');
 const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ' };
 const FILLERS = new Set(['and', 'fit', 'fits', 'for', 'in', 'of', 'on', 'or', 'the', 'to', 'with']);
+/** Read as one word, or "Z1 R/H" would name the Z1R. */
+const SIDE = /\b([lr])[/.]h\b/g;
+const METRIC_TYRE = /\b(\d{2,3}\/(?:[5-9]0|100)) ?[x×hsvr][ -]?(?=[12]\d\b)/g;
 
 /** Lower case, without accents, with one width and one form of each mark. */
 export function fold(text: string): string {
@@ -32,9 +38,10 @@ export function fold(text: string): string {
               .replace(/[\u0300-\u036f]|\p{Cf}/gu, '')
               .replace(/[ßæœøłđıς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
               .replace(/[\p{Pd}−]/gu, '-')
+              .replace(/⁄/g, '/')
+              .replace(/[“”]|′′/g, '"')
               .normalize('NFC');
-    // Otherwise "Z1 R/H" would name the Z1R.
-    return plain.slice(0, LONGEST_TEXT).replace(/\b([lr])[/.]h\b/g, '$1h');
+    return plain.slice(0, LONGEST_TEXT).replace(SIDE, '$1h').replace(METRIC_TYRE, '$1-');
 }
 
 export const isNumber = (piece?: Piece): piece is Piece & { kind: 'number' } => piece?.kind === 'number';
@@ -68,24 +75,28 @@ function standsApart(pieces: readonly Piece[], at: number): boolean {
 
 function gapOf(separator: string): Gap {
     if (!separator) return 'none';
+    if (separator === ' ') return 'space';
     if (!/\s/.test(separator)) return 'mark';
     return /^[ \t/-]+$/.test(separator) ? 'space' : 'stop';
 }
+
+const shortened = (text: string) => (text.length > LONGEST_PIECE ? [...text].slice(0, LONGEST_PIECE).join('') : text);
 
 /** Splits text at punctuation, at spaces and wherever letters and digits meet. */
 export function piecesOf(text: string): Piece[] {
     const folded = fold(text);
     const pieces: Piece[] = [];
-    let end = 0;
-    for (const { 0: found, 1: digits, 2: unspaced, index } of folded.matchAll(PIECE)) {
+    let [end, isJoinable] = [0, false];
+    for (let match = PIECE.exec(folded); match; match = PIECE.exec(folded)) {
+        const { 0: found, 1: size, 2: digits, 3: unspaced, index } = match;
         const separator = folded.slice(end, index);
-        const before = pieces[pieces.length - 1];
         const piece: Piece = {
-            text: unspaced ?? (found.length > LONGEST_PIECE ? [...found].slice(0, LONGEST_PIECE).join('') : found),
-            kind: digits ? 'number' : unspaced ? 'unspaced' : 'letters',
-            gap: !before || unspaced || before.kind === 'unspaced' ? 'stop' : gapOf(separator),
+            text: size ? plainSize(size) : (unspaced ?? shortened(found)),
+            kind: size ? 'size' : digits ? 'number' : unspaced ? 'unspaced' : 'letters',
+            gap: isJoinable && !size && !unspaced ? gapOf(separator) : 'stop',
             separator
         };
+        isJoinable = !size && !unspaced;
         pieces.push(piece);
         if (piece.gap === 'space' && standsApart(pieces, pieces.length - 1)) piece.gap = 'stop';
         end = index + found.length;
@@ -105,7 +116,7 @@ export const joined = (pieces: readonly Piece[]): string => pieces.reduce((text,
 /** The term for neighbouring pieces. */
 export function keyOf(pieces: readonly Piece[]): string {
     const [first, second, third] = pieces;
-    // 1/4 is not 14, and 1.5 is not 15.
+    // The 75/5 of a BMW is not 755.
     if (isNumber(first) && isNumber(second) && !isNumber(third) && first.text.length + second.text.length <= 3) {
         return `${first.text}.${joined(pieces.slice(1))}`;
     }
@@ -114,7 +125,7 @@ export function keyOf(pieces: readonly Piece[]): string {
 
 /** "zundapp" for "zuendapp". Short words and word endings are left alone, for the sake of fuel and shoe. */
 export const withoutDigraphs = (word: string): string =>
-    word.length > 5 ? word.replace(/([aou])e(?=\D)/g, '$1') : word;
+    word.length > 5 && /[aou]e/.test(word) ? word.replace(/([aou])e(?=\D)/g, '$1') : word;
 
 /** Unspaced text is matched by each pair of neighbouring characters. */
 export const pairsOf = (text: string): string[] =>

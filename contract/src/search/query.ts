@@ -13,10 +13,11 @@ import {
     withoutDigraphs,
     type Piece
 } from './pieces';
+import { sizeTerm } from './sizes';
 import { beginningTerm, looseTerm } from './terms';
 import { LONGEST_RUN, unitsOf, type Unit } from './units';
-import { isModelLetters, isName, namesMotorcycle, termsCompleting, termsMeaning } from './vocabulary';
-import { overlappingYears, yearsAt } from './years';
+import { isModelLetters, isName, termsCompleting, termsMeaning } from './vocabulary';
+import { overlappingYears, shortYearAt, yearsAt } from './years';
 
 /** Terms of which a listing must have at least one. A listing matches when it meets every clause. */
 export type Clause = readonly string[];
@@ -29,6 +30,12 @@ export type Completion = 'none' | 'word' | 'suffix';
 
 // Folding can lengthen a query, and one this long already names a single listing.
 const MOST_PIECES = 200;
+
+/** Sellers mostly leave these units out: 650cc finds a Triumph 650, and "19 inch" a 19" rim. */
+const isOptionalUnit = (piece: Piece, at: number, pieces: readonly Piece[]) =>
+    (/^(?:cc|inch|inches)$/.test(piece.text) || (piece.text === 'in' && !piece.separator)) &&
+    /\d$/.test(pieces[at - 1]?.text ?? '') &&
+    !isTight(pieces[at + 1]);
 
 /** Whether the query ends in one or two letters that follow a model after a space. */
 function endsInSuffix(pieces: readonly Piece[]): boolean {
@@ -43,17 +50,11 @@ export function suffixTerm(query: string): string | null {
     return endsInSuffix(pieces) ? keyOf(pieces.slice(-3)) : null;
 }
 
-/** Two digits are taken as a year only in "72 CB750" and "74 Bonneville", since sizes look the same. */
-function leadingYear([first, second, third]: readonly Piece[]): number | null {
-    if (!first || !/^[4-9]\d$/.test(first.text) || second?.gap !== 'space') return null;
-    const isModel = isModelLetters(second) && second.text !== 'x' && isNumber(third) && third.gap !== 'stop';
-    return isModel || namesMotorcycle(second.text) ? 1900 + Number(first.text) : null;
-}
-
 /** The terms that match one unit by itself. */
 function unitTerms(pieces: readonly Piece[], { start, end }: Unit): string[] {
     const run = pieces.slice(start, end);
     const [first, next] = [pieces[start], pieces[end]];
+    if (first?.kind === 'size') return [sizeTerm(first.text)];
     const key = keyOf(run);
     // The CB of "cb 750" is not met by a CB550.
     if (run.length === 1 && isModelLetters(first) && isNumber(next) && next.gap === 'space') return [looseTerm(key)];
@@ -64,7 +65,7 @@ function unitTerms(pieces: readonly Piece[], { start, end }: Unit): string[] {
     if (modern) terms.push(modern + joined(run.slice(2)));
     const years = yearsAt(pieces, start);
     if (years && years.length >= run.length) terms.push(...overlappingYears(years.from, years.to));
-    const year = end === 1 && leadingYear(pieces);
+    const year = run.length === 1 && shortYearAt(pieces, start);
     if (year) terms.push(...overlappingYears(year, year));
     return terms;
 }
@@ -79,7 +80,9 @@ function runTerms(run: readonly Piece[], isUnfinished: boolean): string[] {
 
 /** Turns what was typed into clauses: one for each word, model or part number. */
 export function parseQuery(query: string, completion: Completion = 'word'): Clause[] {
-    const pieces = piecesOf(query).slice(0, MOST_PIECES);
+    const pieces = piecesOf(query)
+        .filter((...place) => !isOptionalUnit(...place))
+        .slice(0, MOST_PIECES);
     const last = pieces.at(-1);
     const hasSuffix = endsInSuffix(pieces);
     if (last && hasSuffix && completion === 'suffix') last.gap = 'stop';

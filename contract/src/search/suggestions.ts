@@ -2,6 +2,7 @@ import type { Fitment, SuggestionQuery } from '../api/listings';
 import { fieldClauses, fieldTerm, fitmentsOf, fitmentTerms, meetsClauses } from './matching';
 import { joined, piecesOf } from './pieces';
 import type { Clause } from './query';
+import { remembered } from './remembered';
 
 const INDEXED_START = 6;
 
@@ -17,15 +18,15 @@ function tailsOf(name: string): string[] {
 const startTerm = (field: SuggestionQuery['field'], text: string, length = INDEXED_START) =>
     fieldTerm(field, `^${[...text].slice(0, length).join('')}`);
 
-/** The terms by which a listing's makes and models are suggested. Unlike in a search, CB7 leads to CB750. */
-export function nameTerms(listing: Fitment & { also_fits: Fitment[] }): string[] {
-    const lengths = Array.from({ length: INDEXED_START }, (_, i) => i + 1);
-    return fitmentsOf(listing).flatMap((row) =>
-        (['make', 'model'] as const).flatMap((field) =>
-            tailsOf(row[field]).flatMap((tail) => lengths.map((length) => startTerm(field, tail, length)))
-        )
+const startTerms = (field: SuggestionQuery['field']) =>
+    remembered((name): readonly string[] =>
+        tailsOf(name).flatMap((tail) => Array.from({ length: INDEXED_START }, (_, i) => startTerm(field, tail, i + 1)))
     );
-}
+const [makeStarts, modelStarts] = [startTerms('make'), startTerms('model')];
+
+/** The terms by which a listing's makes and models are suggested. Unlike in a search, CB7 leads to CB750. */
+export const nameTerms = (listing: Fitment & { also_fits: Fitment[] }): string[] =>
+    fitmentsOf(listing).flatMap(({ make, model }) => [...makeStarts(make), ...modelStarts(model)]);
 
 /** Clauses that find the listings with something to suggest, and a test of which of their rows to suggest from. */
 export function nameSuggester({ field, q = '', make }: SuggestionQuery): {
