@@ -76,6 +76,30 @@ test('a reviewer neither sees nor decides their own case', async () => {
     );
 });
 
+test.each([
+    ['check_submitted', 'checks'],
+    ['disputed', 'disputes']
+])('a reviewer’s own %s order is in neither their queue nor its count', async (status, queue) => {
+    const [own, { order }] = [await market.order(status), await market.order(status)];
+    for (const party of [own.buyer, own.seller]) {
+        await server.ctx.db.updateTable('users').set({ is_reviewer: true }).where('id', '=', party.user.id).execute();
+        expect((await market.call(party, `GET /review/${queue}`)).items).toMatchObject([{ order_id: order.id }]);
+        expect((await market.call(party, 'GET /review')).queues[queue].count).toBe(1);
+    }
+});
+
+test('a case shows how the seller’s listings and disputes were decided', async () => {
+    const { seller, listing, order } = await market.order('disputed');
+    await market.decide('disputes', order.dispute.id, 'approve', REASON);
+    await market.decide('listings', (await submitted(seller)).id, 'reject', REASON);
+    await market.call(reviewer, `POST /review/listings/${listing.id}/take-down`, { reason: REASON });
+    expect((await market.call(reviewer, `GET /review/listings/${listing.id}`)).seller).toMatchObject({
+        approved_listings: 1,
+        rejected_listings: 2,
+        disputes_lost: 1
+    });
+});
+
 test('a new price leaves sale until it is approved, and the reviewer sees what changed', async () => {
     const seller = await market.seller();
     const listing = await market.listing(seller);
@@ -97,6 +121,18 @@ test('new text stays on sale for a second look, where rejecting takes it down', 
     await market.decide('listings', listing.id, 'reject', REASON);
     expect(await isFound(listing)).toBe(false);
     expect(await read(seller, listing)).toMatchObject({ status: 'rejected', reject_reason: REASON });
+});
+
+test('a rejected check still shows its own photos and reason once the seller has sent another', async () => {
+    const { seller, order } = await market.order('check_rejected');
+    const photo = await market.upload(seller, 'check');
+    const photo_paths = order.check.photo_paths.map(() => photo);
+    await market.call(seller, `POST /orders/${order.id}/checks`, { ...order.check, photo_paths });
+    const { id, status, reason, photo_paths: rejected } = order.check;
+    expect(await market.call(reviewer, `GET /review/checks/${id}`)).toMatchObject({
+        open: false,
+        order: { check: { id, status, reason, photo_paths: rejected } }
+    });
 });
 
 test('a picture is flagged only when another seller has used it', async () => {

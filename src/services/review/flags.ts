@@ -41,14 +41,18 @@ async function reusedPhotos({ db }: Reader, paths: string[]): Promise<Set<string
         .selectFrom('uploads as photo')
         .select('photo.path')
         .where('photo.path', 'in', paths)
-        .where(({ exists, selectFrom }) =>
-            exists(
+        // With `exists` the planner may read every fingerprint. This way it looks up each photo's own.
+        .innerJoinLateral(
+            ({ selectFrom }) =>
                 selectFrom('uploads as other')
-                    .select('other.path')
+                    .select('other.owner_id')
                     .whereRef('other.fingerprint', '=', 'photo.fingerprint')
                     .whereRef('other.owner_id', '<>', 'photo.owner_id')
                     .where('other.discard_at', 'is', null)
-            )
+                    .orderBy('other.owner_id')
+                    .limit(1)
+                    .as('twin'),
+            (join) => join.onTrue()
         )
         .execute();
     return new Set(reused.map(({ path }) => path));

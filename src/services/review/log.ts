@@ -1,4 +1,4 @@
-import type { Decision, Page, PageQuery, SellerHistory } from '@vintage-parts/contract';
+import type { Decision, Page, PageQuery, Queue, SellerHistory } from '@vintage-parts/contract';
 import { sql } from 'kysely';
 import { readAccount, type Account } from '../accounts';
 import { newestFirst, type Reader, type Tx } from '../kernel';
@@ -26,19 +26,18 @@ export const listDecisions = (ctx: Reader, page: PageQuery): Promise<Page<Decisi
     newestFirst(decisions(ctx), page);
 
 export async function sellerHistory(ctx: Reader, sellerId: string): Promise<SellerHistory> {
-    const count = (queue: string, ...verdicts: Decision['verdict'][]) =>
-        sql<number>`count(*) filter (where queue = ${queue} and verdict = any(${verdicts}))`;
+    const count = (queue: Queue, ...verdicts: Decision['verdict'][]) => sql<number>`(
+        select count(*) from decisions where seller_id = ${sellerId} and queue = ${queue} and verdict = any(${verdicts})
+    )`;
     const [seller, recent, totals] = await Promise.all([
         readAccount(ctx, sellerId),
         newestFirst(decisions(ctx).where('seller_id', '=', sellerId), { limit: 5 }),
         ctx.db
-            .selectFrom('decisions')
-            .select([
+            .selectNoFrom([
                 count('listings', 'approve').as('approved_listings'),
                 count('listings', 'reject', 'take_down').as('rejected_listings'),
                 count('disputes', 'approve').as('disputes_lost')
             ])
-            .where('seller_id', '=', sellerId)
             .executeTakeFirstOrThrow()
     ]);
     return {

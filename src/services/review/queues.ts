@@ -23,25 +23,25 @@ export function queueNamed(name: string): Queue {
 }
 
 /** What is waiting in each queue, less the reviewer's own cases. */
-const waiting = ({ db }: Reader, reviewerId: string) => ({
-    applications: db
-        .selectFrom('seller_applications')
-        .where('status', '=', sql.lit('pending'))
-        .where('user_id', '<>', reviewerId),
-    listings: db.selectFrom('listings').where('queued_at', 'is not', null).where('seller_id', '<>', reviewerId),
-    checks: db
-        .selectFrom('shipment_checks')
-        .innerJoin('orders', 'orders.id', 'order_id')
-        .where('due_at', 'is not', null)
-        .where('buyer_id', '<>', reviewerId)
-        .where('seller_id', '<>', reviewerId),
-    disputes: db
-        .selectFrom('disputes')
-        .innerJoin('orders', 'orders.id', 'order_id')
-        .where('disputes.status', '=', sql.lit('open'))
-        .where('buyer_id', '<>', reviewerId)
-        .where('seller_id', '<>', reviewerId)
-});
+function waiting({ db }: Reader, reviewerId: string) {
+    // A reviewer has few orders, so leaving those out costs less than looking up the order of every case.
+    const ownOrders = db
+        .selectFrom('orders')
+        .select('id')
+        .where(({ or }) => or({ buyer_id: reviewerId, seller_id: reviewerId }));
+    return {
+        applications: db
+            .selectFrom('seller_applications')
+            .where('status', '=', sql.lit('pending'))
+            .where('user_id', '<>', reviewerId),
+        listings: db.selectFrom('listings').where('queued_at', 'is not', null).where('seller_id', '<>', reviewerId),
+        checks: db.selectFrom('shipment_checks').where('due_at', 'is not', null).where('order_id', 'not in', ownOrders),
+        disputes: db
+            .selectFrom('disputes')
+            .where('disputes.status', '=', sql.lit('open'))
+            .where('order_id', 'not in', ownOrders)
+    };
+}
 
 const firstPhoto = ({ photo_paths: [path] }: { photo_paths: string[] }) => (path ? listingThumbnailUrl(path) : null);
 
@@ -81,7 +81,10 @@ export const READ_QUEUE: Record<Queue, ReadQueue> = {
     },
 
     async checks(ctx, reviewerId, page) {
-        const rows = waiting(ctx, reviewerId).checks.selectAll('shipment_checks').select(['listing', 'carrier']);
+        const rows = waiting(ctx, reviewerId)
+            .checks.innerJoin('orders', 'orders.id', 'order_id')
+            .selectAll('shipment_checks')
+            .select(['listing', 'carrier']);
         return mapPage(await earliestFirst(rows, ['shipment_checks', 'due_at'], page), (row) => ({
             id: row.id,
             queue: 'checks',
@@ -98,7 +101,8 @@ export const READ_QUEUE: Record<Queue, ReadQueue> = {
     // In order of deadline, which puts overdue and escalated disputes first.
     async disputes(ctx, reviewerId, page) {
         const rows = waiting(ctx, reviewerId)
-            .disputes.selectAll('disputes')
+            .disputes.innerJoin('orders', 'orders.id', 'order_id')
+            .selectAll('disputes')
             .select(['listing', 'total_cents', 'currency', 'escalated_at', 'escrow']);
         return mapPage(await earliestFirst(rows, ['disputes', 'due_at'], page), (row) => ({
             id: row.id,
@@ -126,8 +130,8 @@ export async function countQueues(ctx: Reader, reviewerId: string): Promise<Queu
     const queries = {
         applications: queues.applications.select(totals('created_at')),
         listings: queues.listings.select(totals('queued_at')),
-        checks: queues.checks.select(totals('shipment_checks.created_at')),
-        disputes: queues.disputes.select(totals('disputes.created_at'))
+        checks: queues.checks.select(totals('created_at')),
+        disputes: queues.disputes.select(totals('created_at'))
     };
     const counts = await Promise.all(
         codesOf(QUEUE_LABELS).map(async (queue) => [queue, await queries[queue].executeTakeFirstOrThrow()])

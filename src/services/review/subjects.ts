@@ -3,7 +3,7 @@ import { lockUser } from '../accounts';
 import { applyTimers, decideDispute } from '../escrow';
 import { notFound, type Tx } from '../kernel';
 import { approveListing, lockListing, rejectListing, toListing } from '../listings';
-import { lockOrder, packingGuide, toOrder, type OrderRow } from '../orders';
+import { lockOrder, packingGuide, toCheck, toOrder, type OrderRow } from '../orders';
 import { decideApplication, readApplication, toApplication, type Ruling } from '../sellers';
 import { decideCheck, listTracking, shippingWarning } from '../shipping';
 import { storedFiles } from '../uploads';
@@ -86,7 +86,8 @@ export const LOCK_SUBJECT: Record<Queue, (tx: Tx, id: string) => Promise<Subject
             open: check.due_at !== null,
             evidence: async () => ({
                 queue: 'checks',
-                order: await toOrder(tx, order, 'reviewer'),
+                // The order may have a newer check than this one.
+                order: { ...(await toOrder(tx, order, 'reviewer')), check: toCheck(tx, check) },
                 guide: packingGuide(order.listing.category),
                 shipping_warning: shippingWarning(tx, order, check)
             }),
