@@ -135,8 +135,6 @@ test.each([
         );
 
         expect((await leave(person)).status).toBe(204);
-        // The sandbox's mailbox stands for other people's inboxes, which are not ours to empty.
-        await server.ctx.mailer.forget(given[otherSide].user.email);
         expect(await placesHolding([name, street])).toEqual([]);
         for (const { path } of disputed.order.check.photos) expect(await server.ctx.files.read(path)).toBeNull();
         expect(await market.attempt(person, 'GET /me')).toMatchObject(refusal(401, 'unauthenticated'));
