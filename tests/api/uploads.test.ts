@@ -29,32 +29,27 @@ async function hugePrintFile() {
     return bytes;
 }
 
-// A large progressive picture is decoded by another process.
-test.each([false, true])(
-    'a photo is stored upright, bare and with a thumbnail (progressive: %s)',
-    async (progressive) => {
-        const exif = { IFD0: { Artist: 'Sample Rider' }, IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } };
-        const sideways = await canvas(4000, 2000)
-            .withExif(exif)
-            .withMetadata({ orientation: 6 })
-            .jpeg({ progressive })
-            .toBuffer();
-        expect(sideways.includes('Sample Rider')).toBe(true);
-        const { url, thumbnail_url } = (await upload('listing', sideways).expect(201)).body;
-        for (const [file, width, height] of [
-            [url, 1024, 2048],
-            [thumbnail_url, 240, 480]
-        ]) {
-            const stored = await sharp((await download(file)).body).metadata();
-            expect([stored.width, stored.height, stored.exif, stored.orientation]).toEqual([
-                width,
-                height,
-                undefined,
-                undefined
-            ]);
-        }
+// The larger one is decoded by another process.
+test.each([
+    [1200, 1200],
+    [4000, 2048]
+])('a photo %d pixels wide is stored upright, without its metadata, and with a thumbnail', async (wide, kept) => {
+    const exif = { IFD0: { Artist: 'Sample Rider' }, IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } };
+    const sideways = await canvas(wide, wide / 2)
+        .withExif(exif)
+        .withMetadata({ orientation: 6 })
+        .jpeg()
+        .toBuffer();
+    expect(sideways.includes('Sample Rider')).toBe(true);
+    const { url, thumbnail_url } = (await upload('listing', sideways).expect(201)).body;
+    for (const [file, side] of [
+        [url, kept],
+        [thumbnail_url, 480]
+    ]) {
+        const { width, height, exif, orientation } = await sharp((await download(file)).body).metadata();
+        expect([width, height, exif, orientation]).toEqual([side / 2, side, undefined, undefined]);
     }
-);
+});
 
 test.each([
     [

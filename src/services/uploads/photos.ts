@@ -1,11 +1,11 @@
 import { LIMITS } from '@vintage-parts/contract';
-import { Mutex, Semaphore } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { packagePath } from '../../config/paths';
 import { Refusal } from '../kernel';
-import { FULL_SIDE, shrink, UNREADABLE } from './shrink';
+import { shrink, UNREADABLE } from './shrink';
 
 const THUMBNAIL_SIDE = 480;
 const READABLE_FORMATS = ['jpeg', 'png', 'webp'];
@@ -14,8 +14,12 @@ const READABLE_FORMATS = ['jpeg', 'png', 'webp'];
 const LONGEST_SIDE = 30_000;
 const MOST_BYTES_HELD = 600e6;
 
-const inThisProcess = new Semaphore(2);
-const inAnotherProcess = new Mutex();
+// The allocator keeps much of what decoding takes, so all but a small JPEG get a process, whose end gives it back.
+const MOST_PIXELS_HERE = 1e6;
+const MOST_PROCESSES = 4;
+
+const here = new Semaphore(2);
+const elsewhere = new Semaphore(MOST_PROCESSES);
 
 export interface Photo {
     full: Buffer;
@@ -55,16 +59,20 @@ async function readHeader(file: string, start: Buffer, accepted: string): Promis
 }
 
 /** A camera's JPEG is scaled as it is read, so it needs little memory at any size. */
-const isLight = ({ format, isProgressive, width, height }: Metadata) =>
-    (format === 'jpeg' && !isProgressive) || width * height <= FULL_SIDE ** 2;
+const isPlainJpeg = ({ format, isProgressive }: Metadata) => format === 'jpeg' && !isProgressive;
 
-const shrinkHere = (file: string): Promise<Buffer> => shrink(file).catch(() => Promise.reject(damaged()));
+const shrinkHere = (file: string): Promise<Buffer> =>
+    here.runExclusive(() => shrink(file).catch(() => Promise.reject(damaged())));
 
-/** The allocator keeps much of what a heavy picture takes. Only the end of a process gives it all back. */
-async function shrinkElsewhere(file: string): Promise<Buffer> {
+async function shrinkElsewhere(file: string, header: Metadata): Promise<Buffer> {
+    // Any other picture may need all the memory that there is to spare, so it goes alone.
+    const share = isPlainJpeg(header) ? 1 : MOST_PROCESSES;
     const options = { encoding: 'buffer', maxBuffer: 2 * LIMITS.fileBytes, timeout: 60_000 } as const;
-    const running = promisify(execFile)(process.execPath, [packagePath('dist', 'shrink-process.js'), file], options);
-    return (await running.catch((error) => Promise.reject(error.code === UNREADABLE ? damaged() : error))).stdout;
+    const run = () => promisify(execFile)(process.execPath, [packagePath('dist', 'shrink-process.js'), file], options);
+    const { stdout } = await elsewhere
+        .runExclusive(run, share)
+        .catch((error) => Promise.reject(error.code === UNREADABLE ? damaged() : error));
+    return stdout;
 }
 
 /** Which way the brightness clearly slopes across a coarse grid. Resizing or saving again leaves it the same. */
@@ -81,13 +89,11 @@ async function fingerprintOf(picture: Sharp): Promise<string | null> {
 /** Turns a photo upright and saves it again without its metadata, with a thumbnail. */
 export async function preparePhoto(file: string, start: Buffer, accepted: string): Promise<Photo> {
     const header = await readHeader(file, start, accepted);
-    const heavy = isLight(header) ? null : await inAnotherProcess.runExclusive(() => shrinkElsewhere(file));
-    return inThisProcess.runExclusive(async () => {
-        const full = heavy ?? (await shrinkHere(file));
-        const thumbnail = await sharp(full)
-            .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', withoutEnlargement: true })
-            .jpeg({ quality: 78 })
-            .toBuffer();
-        return { full, thumbnail, fingerprint: await fingerprintOf(sharp(thumbnail)) };
-    });
+    const small = isPlainJpeg(header) && header.width * header.height <= MOST_PIXELS_HERE;
+    const full = await (small ? shrinkHere(file) : shrinkElsewhere(file, header));
+    const thumbnail = await sharp(full)
+        .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', withoutEnlargement: true })
+        .jpeg({ quality: 78 })
+        .toBuffer();
+    return { full, thumbnail, fingerprint: await fingerprintOf(sharp(thumbnail)) };
 }

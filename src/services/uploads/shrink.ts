@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-export const FULL_SIDE = 2048;
+const FULL_SIDE = 2048;
 
 /** The exit code with which the process of `shrink-process.ts` says that the picture is at fault. */
 export const UNREADABLE = 65;
