@@ -1,6 +1,6 @@
 import type { ExchangeRates } from '@vintage-parts/contract';
 import { z } from 'zod';
-import { currencyCode, decimal, readOperatorFile, scaled } from './operator-file';
+import { currencyCode, decimal, note, readOperatorFile, scaled } from './operator-file';
 
 const REQUIRED = ['USD', 'EUR', 'GBP', 'JPY', 'AUD', 'CAD', 'CHF'];
 
@@ -9,7 +9,7 @@ const rate = decimal
     .refine((value) => value > 0, 'Expected a rate above 0');
 
 const schema = z.strictObject({
-    note: z.string().optional(),
+    note,
     date: z.string().trim().pipe(z.iso.date('Expected a date as YYYY-MM-DD')),
     per_usd: z.record(currencyCode, rate).superRefine((rates, check) => {
         const missing = REQUIRED.filter((currency) => !(currency in rates));

@@ -3,6 +3,9 @@ import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { SetupError } from './setup-error';
 
+/** A remark for people, which the server ignores. */
+export const note = z.string().nullish();
+
 export const code = z.string().trim().toUpperCase();
 
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));

@@ -1,13 +1,16 @@
-import { currencyDecimals, isCountry, type ExchangeRates } from '@vintage-parts/contract';
+import { cleanLine, currencyDecimals, isCountry, type ExchangeRates } from '@vintage-parts/contract';
 import { z } from 'zod';
-import { code, currencyCode, decimal, readOperatorFile, scaled } from './operator-file';
+import { code, currencyCode, decimal, note, readOperatorFile, scaled } from './operator-file';
 
 /** Zone names with a fixed meaning: every country, and (as a destination) the sender's own. */
 export const ANYWHERE = 'anywhere';
 export const SAME_COUNTRY = 'same country';
 
-const count = z.int().positive();
-const zoneName = z.string().trim().toLowerCase();
+const count = decimal
+    .transform((value, check) => scaled(value, 0, check))
+    .refine((value) => value > 0, 'Expected a whole number above 0');
+const name = z.string().overwrite(cleanLine);
+const zoneName = name.normalize('NFKC').toLowerCase();
 
 const lane = z.strictObject({
     from: zoneName,
@@ -18,7 +21,7 @@ const lane = z.strictObject({
 
 const service = z
     .strictObject({
-        carrier: z.string().trim().min(1),
+        carrier: name.min(1),
         currency: currencyCode,
         volumetric_divisor: count,
         max_side_mm: count,
@@ -41,7 +44,7 @@ const service = z
     }));
 
 const cards = z.strictObject({
-    note: z.string().optional(),
+    note,
     zones: z.record(zoneName, z.array(code.refine(isCountry, 'Expected an ISO 3166 country code'))),
     services: z.array(service).min(1)
 });

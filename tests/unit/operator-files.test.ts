@@ -44,6 +44,13 @@ describe('rate cards', () => {
     });
 
     test.each([
+        ['[500,', '["500",'],
+        ['"to": "europe"', '"to": " Ｅurope"'],
+        ['Sample Express', 'Sample\u00a0 Express']
+    ])('read the same with %s typed as %s', (from, to) => expect(read(from, to)).toEqual(readRateCards(CARDS, rates)));
+
+    test.each([
+        ['[500,', '[500.5,', 'whole number'],
         ['[12,', '[', 'one price for each weight step'],
         ['[12,', '[12.345,', '12.345'],
         ['[500,', '[5000,', 'rising weights'],
