@@ -4,5 +4,8 @@ export async function signInLink(market, email) {
     // This finishes all work that is due, mail included.
     await market.advance(0);
     const { items } = await market.call(reviewer, `GET /sandbox/mail?to=${encodeURIComponent(email)}`);
-    return items[0].text.match(/\/sign-in\?\S+/)[0];
+    return items
+        .map(({ text }) => text)
+        .join('')
+        .match(/\/sign-in\?\S+/)[0];
 }
