@@ -1,17 +1,45 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState, type RefObject } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
+import { scheduleOnRN } from 'react-native-worklets';
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 import { Column, Photo, PhotoViewer, Text, Touch } from '../kit';
 
 const ASPECT = 4 / 3;
 const THUMBNAIL = 56;
+const THUMBNAIL_STEP = THUMBNAIL + 2 * SPACE.xs;
+/** In points a second. */
+const FLICK_SPEED = 300;
 
-/** Leaves up-and-down drags to the page. */
-function sidewaysOnly(gesture: CarouselPanGesture) {
-    gesture.activeOffsetX([-10, 10]);
-    gesture.config.touchAction = 'pan-y';
+/**
+ * The carousel's own paging goes by speed alone, and takes back even a full drag that slows to a stop. So it snaps to
+ * the nearest photo, and this adds the flick that turns exactly one.
+ */
+function useFlick(carousel: RefObject<CarouselRef | null>) {
+    const progress = useSharedValue(0);
+    const configure = useCallback(
+        (gesture: CarouselPanGesture) => {
+            const turnTo = (index: number) => carousel.current?.scrollTo({ index });
+            // Up-and-down drags are left to the page.
+            gesture.activeOffsetX([-10, 10]);
+            gesture.config.touchAction = 'pan-y';
+            gesture.onEnd(({ velocityX }) => {
+                'worklet';
+                if (Math.abs(velocityX) < FLICK_SPEED) return;
+                scheduleOnRN(turnTo, velocityX < 0 ? Math.ceil(progress.get()) : Math.floor(progress.get()));
+            });
+        },
+        [carousel, progress]
+    );
+    return {
+        snapMode: 'nearest',
+        snapMomentum: 0,
+        overscrollEnabled: false,
+        progress,
+        onConfigurePanGesture: configure
+    } as const;
 }
 
 export function PhotoCarousel({ photos }: { photos: { url: string; thumbnail_url: string | null }[] }) {
@@ -19,6 +47,8 @@ export function PhotoCarousel({ photos }: { photos: { url: string; thumbnail_url
     const window = useWindowDimensions();
     const height = Math.min((Math.min(window.width, SIZE.readable) - 2 * SPACE.md) / ASPECT, window.height / 2);
     const carousel = useRef<CarouselRef>(null);
+    const strip = useRef<ScrollView>(null);
+    const paging = useFlick(carousel);
     // A mouse drag ends in a click, which must not open the viewer.
     const dragging = useRef(false);
     const [shown, setShown] = useState(0);
@@ -33,11 +63,12 @@ export function PhotoCarousel({ photos }: { photos: { url: string; thumbnail_url
                     loop={false}
                     scrollEnabled={photos.length > 1}
                     style={{ width: '100%', height }}
-                    onConfigurePanGesture={sidewaysOnly}
+                    {...paging}
                     onScrollStart={() => (dragging.current = true)}
                     onSnapToItem={(index) => {
                         dragging.current = false;
                         setShown(index);
+                        strip.current?.scrollTo({ x: Math.max(index - 2, 0) * THUMBNAIL_STEP });
                     }}
                     renderItem={({ item, index }) => (
                         <Touch
@@ -58,12 +89,17 @@ export function PhotoCarousel({ photos }: { photos: { url: string; thumbnail_url
                 )}
             </View>
             {photos.length > 1 && (
-                <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
+                <ScrollView
+                    ref={strip}
+                    horizontal
+                    showsHorizontalScrollIndicator={false}
+                    contentContainerStyle={styles.strip}
+                >
                     {photos.map((photo, index) => (
                         <Touch
                             key={index}
                             label={`Show photo ${index + 1}`}
-                            onPress={() => carousel.current?.scrollTo({ index, animated: true })}
+                            onPress={() => carousel.current?.scrollTo({ index })}
                             style={[styles.thumbnail, index === shown && styles.current]}
                         >
                             <Photo url={photo.thumbnail_url} size={THUMBNAIL} />
