@@ -30,7 +30,7 @@ async function emailedLink(email) {
     return signInLink(market, email);
 }
 
-test('Acceptance 1: Empty app', async () => {
+test('Acceptance check 1: Empty app', async () => {
     await startApp();
     await sees(/no real money moves/);
     await tap('Create an account');
@@ -154,4 +154,34 @@ test('escrow reminders are scheduled on the phone, and taken back on sign-out', 
 
     await tap('Sign out');
     await waitFor(() => expect(device.scheduled).toEqual([]));
+});
+
+test('signing out asks first when the device holds an unsaved listing', async () => {
+    await openAs(await market.seller(), '/my-listings/edit');
+    await type('Title', 'Half-written gearbox');
+    await startApp('/profile');
+    await tap('Sign out');
+    await tap('Stay signed in');
+    await tap('My listings');
+    await sees('Half-written gearbox');
+
+    await tap('Profile');
+    await tap('Sign out');
+    await tap('Discard and sign out');
+    await sees('Welcome back');
+});
+
+test('a notification stays marked as new while the inbox is open, and no longer', async () => {
+    const { seller } = await market.order('paid_in_escrow');
+    await openAs(seller, '/notifications');
+    await control(/^New\. You made a sale/);
+    await waitFor(async () => expect((await market.call(seller, 'GET /notifications/summary')).unread).toBe(0));
+
+    await market.listing(seller, { title: 'Listed since' });
+    await foreground();
+    await sees(/Listed since/);
+    await control(/^New\. You made a sale/);
+
+    await startApp('/notifications');
+    await control(/^You made a sale/);
 });

@@ -57,7 +57,7 @@ afterAll(async () => {
 
 const search = (text) => type('Search parts', text);
 
-test('Acceptance 12: Offline browsing', async () => {
+test('Acceptance check 12: Offline browsing', async () => {
     await openAs(await market.buyer());
     await sees(TANK);
 

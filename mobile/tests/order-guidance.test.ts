@@ -1,6 +1,6 @@
 import { codesOf, hoursAfter, ORDER_STATUS_LABELS, orderActions } from '@vintage-parts/contract';
-import { formatDateTime } from '../src/utils/dates';
-import { bookableDays, formatDay, isParcelLate, orderSentence } from '../src/utils/orderGuidance';
+import { formatDateTime, formatDay } from '../src/utils/dates';
+import { bookableDays, isParcelLate, orderSentence } from '../src/utils/orderGuidance';
 import { formatTimeLeft } from '../src/utils/timeLeft';
 
 const PAID = '2027-03-20T12:00:00.000Z';

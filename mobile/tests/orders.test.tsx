@@ -123,6 +123,20 @@ describe('paying', () => {
 });
 
 describe('the pre-shipment check', () => {
+    test('Acceptance check 8: Check rejection, from the reviewer’s screen', async () => {
+        const { seller, order } = await market.order('check_submitted');
+        await openAs(await market.reviewer(), `/review/checks/${order.check.id}`);
+        await tap('Reject');
+        await tap('Too little padding');
+        await tap('Reject');
+        await sees('Rejected');
+
+        await openAs(seller, `/orders/${order.id}`);
+        await sees('Check rejected');
+        await sees('Add at least 5 cm of padding on every side.');
+        expect(await control('Resubmit the check')).toBeEnabled();
+    });
+
     test('a denied camera links to the settings, and works on coming back', async () => {
         const { seller, order } = await market.order('paid_in_escrow');
         device.cameraAllowed = false;

@@ -174,6 +174,12 @@ describe('selling', () => {
 describe('reviewing', () => {
     test.each(Object.entries(REVIEW_STORIES))('%s', (_name, story) => tell(story));
 
+    test('the console opens on the most urgent queue that has work', async () => {
+        await market.order('disputed');
+        await openAs(await market.reviewer(), '/review');
+        await waitFor(() => expect(screen.getByLabelText(/^Disputes, /)).toBeSelected());
+    });
+
     test('a case that is withdrawn while open says so, and offers the next', async () => {
         await stage.emptyQueue('listings');
         const { seller, listings } = await stage.submitted('Soon deleted', 'Still waiting');

@@ -4,6 +4,8 @@ const light = {
     background: '#FAF8F5',
     surface: '#FFFFFF',
     sunken: '#F1ECE5',
+    /** The chosen segment, on its sunken track. */
+    raised: '#FFFFFF',
     border: '#E6DFD5',
     outline: '#8F857A',
     text: '#1F1B18',
@@ -40,6 +42,7 @@ const dark: Colors = {
     background: '#161311',
     surface: '#221E1B',
     sunken: '#2E2925',
+    raised: '#4A423C',
     border: '#38322D',
     outline: '#857B71',
     text: '#F5F0EA',
@@ -79,6 +82,8 @@ export const SIZE = {
     icon: 22,
     iconLarge: 40,
     thumbnail: 72,
+    /** The least width of a photo in a grid: three fit a card on the smallest phone. */
+    photo: 78,
     tile: 104,
     dialog: 440,
     readable: 720,

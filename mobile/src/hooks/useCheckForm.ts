@@ -1,5 +1,5 @@
 import { checkErrors, type CheckInput, type Order, type PackingGuide, type Parcel } from '@vintage-parts/contract';
-import { checkDraftNames, discardCheckDraft } from '../services/checkDraft';
+import { checkDraftNames, discardCheckDraft } from '../services/drafts';
 import { shipping } from '../services/orders';
 import { parcelToText, readParcel, type ParcelText } from '../utils/parcelForm';
 import { useCheckPhotos } from './useCheckPhotos';

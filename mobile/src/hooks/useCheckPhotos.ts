@@ -2,7 +2,7 @@ import type { Order, PackingGuide } from '@vintage-parts/contract';
 import { useRef, useState } from 'react';
 import { accountStore } from '../services/accountStore';
 import { toApiError, type ApiError } from '../services/ApiError';
-import { checkDraftNames } from '../services/checkDraft';
+import { checkDraftNames } from '../services/drafts';
 import { uploadFile } from '../services/uploads';
 import { useStored } from './useStored';
 

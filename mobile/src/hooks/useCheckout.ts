@@ -27,7 +27,7 @@ export function useCheckout({ listing, reloadListing, onPlaced }: Options) {
     // A quote makes one order, so each use of one starts a new round of them.
     const [round, setRound] = useState(0);
 
-    const stock = listing.quantity ?? 1;
+    const stock = listing.quantity || 1;
     const qty = Math.min(wanted, stock);
     const quotedQty = useDebounced(qty, 250);
     const quotes = useResource(

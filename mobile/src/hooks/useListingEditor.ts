@@ -13,6 +13,7 @@ import { useEffect, useState } from 'react';
 import { useConfirm } from '../contexts/feedback';
 import { ApiError } from '../services/ApiError';
 import { catalogue } from '../services/catalogue';
+import { discardListingDraft } from '../services/drafts';
 import { ownListings } from '../services/selling';
 import { differences, listingToText, readListing, thisYear, type ListingText } from '../utils/listingForm';
 import { NO_FORWARDER, reviewWarning } from '../utils/listingWarnings';
@@ -21,7 +22,7 @@ import { joined } from '../utils/text';
 import { useForm } from './useForm';
 import { useLatest } from './useLatest';
 import { useMarketplace } from './useMarketplace';
-import { forgetUnsavedListing, useUnsavedListing } from './useUnsavedListing';
+import { useUnsavedListing } from './useUnsavedListing';
 import { useUploads } from './useUploads';
 import { useUploadsField } from './useUploadsField';
 
@@ -79,7 +80,7 @@ export function useListingEditor(listing: Listing | undefined, onSaved: (listing
         const edit: Partial<ListingContent> = Object.fromEntries(changed.map((field) => [field, content[field]]));
         const saved = await (opened ? ownListings.edit(opened.id, edit) : ownListings.create(content));
         // From here the server has it, so a retry after a failed submit makes no second listing.
-        forgetUnsavedListing(opened?.id);
+        discardListingDraft(opened?.id);
         startFrom(saved);
         onSaved(intent === 'submit' ? await submitOnce(saved.id) : saved);
     }

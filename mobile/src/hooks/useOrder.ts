@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { discardCheckDraft } from '../services/checkDraft';
+import { discardCheckDraft } from '../services/drafts';
 import { openPayment } from '../services/openPayment';
 import { orders } from '../services/orders';
 import { useResource } from './useResource';

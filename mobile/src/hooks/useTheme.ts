@@ -1,7 +1,19 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
 import { PALETTES, SIZE, type Colors } from '../constants/theme';
+import { createSignal } from '../utils/signal';
 
-export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+// The scheme is read once and then followed. With `useColorScheme`, a component that mounts while the system is
+// switching makes Chromium drop the event, and the rest of the screen stays in the old colours.
+let systemScheme = Appearance.getColorScheme();
+const schemeChanges = createSignal();
+Appearance.addChangeListener(({ colorScheme }) => {
+    systemScheme = colorScheme;
+    schemeChanges.emit();
+});
+
+export const useScheme = () =>
+    useSyncExternalStore(schemeChanges.subscribe, () => (systemScheme === 'dark' ? 'dark' : 'light'));
 
 export const useColors = (): Colors => PALETTES[useScheme()];
 
@@ -15,3 +27,6 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build:
 
 /** Whether the window has room for two panes side by side. */
 export const useIsWide = () => useWindowDimensions().width >= SIZE.twoPanes;
+
+/** The room on each side of content that is centred and at most this wide. */
+export const useGutter = (width: number = SIZE.readable) => Math.max(0, (useWindowDimensions().width - width) / 2);

@@ -1,9 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { CrashGuard } from '../components/kit';
-import { TYPE } from '../constants/theme';
+import { Platform, View } from 'react-native';
+import { CrashGuard, IconButton } from '../components/kit';
+import { SPACE, TYPE } from '../constants/theme';
 import { useSession } from '../contexts/SessionContext';
-import { useColors, useScheme } from '../hooks/useTheme';
+import { useColors, useGutter, useScheme } from '../hooks/useTheme';
 import { MagicLinkScreen } from '../screens/auth/MagicLinkScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { SandboxScreen } from '../screens/sandbox/SandboxScreen';
@@ -26,6 +27,7 @@ export function RootNavigator() {
     const { user } = useSession();
     const colors = useColors();
     const dark = useScheme() === 'dark';
+    const gutter = useGutter();
     const theme = useMemo(() => {
         const { brand: primary, background, surface: card, text, border, danger: notification } = colors;
         return { dark, fonts: FONTS, colors: { primary, background, card, text, border, notification } };
@@ -41,13 +43,27 @@ export function RootNavigator() {
                 // A link opened while signed out is followed after signing in.
                 UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
                 screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
-                screenOptions={{
+                screenOptions={({ navigation }) => ({
                     headerStyle: { backgroundColor: colors.header },
                     headerTintColor: colors.onBrand,
                     headerTitleStyle: { fontSize: TYPE.heading.fontSize, fontWeight: TYPE.heading.fontWeight },
                     headerShadowVisible: false,
-                    headerBackButtonDisplayMode: 'minimal'
-                }}
+                    headerBackButtonDisplayMode: 'minimal',
+                    // In a browser the navigator's own arrow is an image, which is missing if it is first needed offline.
+                    ...(Platform.OS === 'web' && {
+                        headerLeft: ({ canGoBack }) =>
+                            canGoBack && (
+                                <View style={{ marginLeft: gutter + SPACE.xs }}>
+                                    <IconButton
+                                        label="Go back"
+                                        icon="arrow-back"
+                                        color="onBrand"
+                                        onPress={navigation.goBack}
+                                    />
+                                </View>
+                            )
+                    })
+                })}
             >
                 {!user && signedOutRoutes}
                 {user && !user.country && (

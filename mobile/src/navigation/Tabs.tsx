@@ -5,13 +5,13 @@ import { SIZE, SPACE, TYPE } from '../constants/theme';
 import { useUser } from '../contexts/SessionContext';
 import { useNotifier } from '../hooks/useNotifier';
 import { useQueueCounts } from '../hooks/useQueueCounts';
-import { useColors } from '../hooks/useTheme';
+import { useColors, useGutter, useIsWide } from '../hooks/useTheme';
+import { useUnfinishedPayment } from '../hooks/useUnfinishedPayment';
 import { OrdersScreen } from '../screens/orders/OrdersScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { ReviewScreen } from '../screens/review/ReviewScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { MyListingsScreen } from '../screens/selling/MyListingsScreen';
-import { useOrderStartup } from './orderRoutes';
 import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -26,13 +26,21 @@ const tab = (title: string, icon: TabIcon): BottomTabNavigationOptions => ({
     tabBarIcon: ({ focused }) => <Icon name={focused ? icon : `${icon}-outline`} color={focused ? 'brand' : 'muted'} />
 });
 
+/** Lines a header up with the content under it. */
+const headerInset = (gutter: number): BottomTabNavigationOptions => ({
+    headerLeftContainerStyle: { paddingLeft: gutter },
+    headerRightContainerStyle: { paddingRight: gutter + SPACE.sm }
+});
+
 export function Tabs() {
     const colors = useColors();
     const { is_reviewer } = useUser();
     const { bottom } = useSafeAreaInsets();
+    const gutter = useGutter();
+    const reviewGutter = useGutter(useIsWide() ? SIZE.wide : SIZE.readable);
     const reviewBadge = useQueueCounts().total;
     useNotifier();
-    useOrderStartup();
+    useUnfinishedPayment();
     return (
         <Tab.Navigator
             screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
@@ -42,12 +50,12 @@ export function Tabs() {
                 headerTitleStyle: TYPE.title,
                 headerTitleAlign: 'left',
                 headerShadowVisible: false,
-                headerRightContainerStyle: { paddingRight: SPACE.sm },
+                ...headerInset(gutter),
                 tabBarActiveTintColor: colors.brand,
                 tabBarInactiveTintColor: colors.muted,
                 tabBarLabelPosition: 'below-icon',
                 tabBarBadgeStyle: { backgroundColor: colors.primary, color: colors.onBrand },
-                tabBarStyle: { height: BAR_HEIGHT + bottom },
+                tabBarStyle: { height: BAR_HEIGHT + bottom, paddingHorizontal: gutter },
                 tabBarLabelStyle: { ...TYPE.caption, fontSize: 11, marginHorizontal: -SPACE.xs, maxWidth: SIZE.tile }
             }}
         >
@@ -64,6 +72,7 @@ export function Tabs() {
                     component={ReviewScreen}
                     options={{
                         ...tab('Review', 'shield-checkmark'),
+                        ...headerInset(reviewGutter),
                         tabBarBadge: reviewBadge > 99 ? '99+' : reviewBadge || undefined
                     }}
                 />

@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { BookPickupScreen } from '../screens/orders/BookPickupScreen';
 import { CheckoutScreen } from '../screens/orders/CheckoutScreen';
 import { AddStatementScreen, OpenDisputeScreen } from '../screens/orders/DisputeScreens';
@@ -7,7 +5,6 @@ import { EnterTrackingScreen } from '../screens/orders/EnterTrackingScreen';
 import { OrderDetailScreen } from '../screens/orders/OrderDetailScreen';
 import { PaymentScreen } from '../screens/orders/PaymentScreen';
 import { ShipmentCheckScreen } from '../screens/orders/ShipmentCheckScreen';
-import { openPayment } from '../services/openPayment';
 import { Stack } from './Stack';
 
 export const orderRoutes = (
@@ -26,12 +23,3 @@ export const orderRoutes = (
         <Stack.Screen name="EnterTracking" component={EnterTrackingScreen} options={{ title: 'Enter tracking' }} />
     </Stack.Group>
 );
-
-/** Returns to a payment that a restart interrupted, unless a link has opened another screen. */
-export function useOrderStartup() {
-    const navigation = useNavigation();
-    useEffect(() => {
-        const order = openPayment.get();
-        if (order && navigation.isFocused()) navigation.navigate('Payment', { orderId: order.id });
-    }, [navigation]);
-}

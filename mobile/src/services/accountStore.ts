@@ -19,6 +19,8 @@ export const accountStore = {
 
     get: <Value>(name: string) => values.get(name) as Value | undefined,
 
+    names: () => [...values.keys()].filter((name) => values.get(name) !== undefined),
+
     /** Takes effect at once, and resolves when it is on disk. `undefined` removes the value. */
     async set(name: string, value: unknown) {
         values.set(name, value);

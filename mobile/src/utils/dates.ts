@@ -1,12 +1,19 @@
 import type { Timestamp } from '@vintage-parts/contract';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A date that is split over two lines is easy to misread. */
+const unbroken = (date: string) => date.replaceAll(' ', '\u00a0');
 
 /** "6 Jan 2027", in the device's time zone. */
-export const formatDate = (time: Timestamp) => format(time, 'd MMM yyyy');
+export const formatDate = (time: Timestamp) => unbroken(format(time, 'd MMM yyyy'));
 
 /** "Wed 6 Jan, 14:05", in the device's time zone. */
-export const formatDateTime = (time: Timestamp) => format(time, 'EEE d MMM, HH:mm');
+export const formatDateTime = (time: Timestamp) => unbroken(format(time, 'EEE d MMM, HH:mm'));
+
+/** A calendar day such as "2027-01-08", which no time zone shifts. */
+export const formatDay = (day: string) => format(parseISO(day), 'EEE d MMM');
 
 /** "3 hours ago". Pass the server's time as `now`: the device's clock may be wrong. */
 export const timeAgo = (time: Timestamp, now: Timestamp) =>

@@ -9,15 +9,11 @@ import {
     type Timestamp
 } from '@vintage-parts/contract';
 import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
-import { formatDateTime } from './dates';
+import { formatDateTime, formatDay } from './dates';
 
 type Sentences = Record<OrderParty, string>;
 
 const both = (sentence: string): Sentences => ({ buyer: sentence, seller: sentence });
-
-/** A calendar day such as "2027-01-08", which no time zone shifts. */
-export const formatDay = (day: string) => format(parseISO(day), 'EEE d MMM');
 
 const when = (time: Timestamp | null | undefined) => (time ? formatDateTime(time) : '');
 

@@ -1,4 +1,4 @@
-import { codesOf, countryName, type Fitment, type PostalAddress } from '@vintage-parts/contract';
+import { codesOf, countryName, type Fitment, type PostalAddress, type SellerSummary } from '@vintage-parts/contract';
 
 export interface Option<Value> {
     value: Value;
@@ -28,3 +28,11 @@ export const formatFitment = ({ make, model, year_from, year_to }: Motorcycle) =
 /** An address on one line, without the name. */
 export const formatAddress = ({ line1, line2, city, region, postcode, country }: PostalAddress) =>
     joined([line1, line2, city, joined([region, postcode], ' '), countryName(country)], ', ');
+
+/** An order's part: "2 × Amal float bowl". */
+export const formatPurchase = ({ qty, listing }: { qty: number; listing: { title: string } }) =>
+    qty > 1 ? `${qty} × ${listing.title}` : listing.title;
+
+/** "4.5 from 12 ratings". */
+export const formatRating = ({ rating, rating_count }: Pick<SellerSummary, 'rating' | 'rating_count'>) =>
+    rating === null ? 'No ratings yet' : `${rating.toFixed(1)} from ${counted(rating_count, 'rating')}`;

@@ -46,7 +46,8 @@ export async function tap(label) {
         expect(found).toBeEnabled();
         return found;
     });
-    await act(async () => fireEvent.press(target));
+    // The handler's own promise is not awaited: one that asks a question ends only after the next tap.
+    await act(async () => void fireEvent.press(target));
 }
 
 export const type = async (label, text) => fireEvent.changeText(await control(label), text);

@@ -1,11 +1,13 @@
 import type { Address } from '@vintage-parts/contract';
 import { useEffect, useState } from 'react';
+import { useAddressForm } from '../../hooks/useAddressForm';
 import { useLatest } from '../../hooks/useLatest';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useResource } from '../../hooks/useResource';
 import { addresses } from '../../services/accounts';
 import { formatAddress } from '../../utils/text';
-import { Button, Card, Column, Loaded, RadioRow } from '../kit';
-import { AddressForm } from './AddressForm';
+import { Button, Card, Column, Loaded, RadioRow, SubmitBar } from '../kit';
+import { AddressFields } from './AddressFields';
 
 interface Props {
     label: string;
@@ -31,7 +33,7 @@ export function AddressPicker({ label, value, onChange }: Props) {
             {(items) => (
                 <Card>
                     {adding || items.length === 0 ? (
-                        <AddressForm
+                        <NewAddress
                             onCancel={items.length ? () => setAdding(false) : undefined}
                             onSaved={(address) => {
                                 saved.set([address, ...items]);
@@ -64,5 +66,19 @@ export function AddressPicker({ label, value, onChange }: Props) {
                 </Card>
             )}
         </Loaded>
+    );
+}
+
+function NewAddress({ onSaved, onCancel }: { onSaved(address: Address): void; onCancel?(): void }) {
+    const form = useAddressForm(undefined, onSaved);
+    useLeaveGuard(form.dirty);
+    return (
+        <Column>
+            <AddressFields form={form} />
+            <Column gap="sm">
+                <SubmitBar label="Save address" form={form} />
+                {onCancel && <Button label="Cancel" variant="plain" onPress={onCancel} />}
+            </Column>
+        </Column>
     );
 }

@@ -32,7 +32,7 @@ export function AuthLayout({ title, intro, children, more }: Props) {
                             Vintage Parts
                         </Text>
                         <Text variant="small" color="onBrandMuted" maxFontSizeMultiplier={1.2}>
-                            For classic motorcycles, from vetted sellers.
+                            {'For classic motorcycles,\nfrom vetted sellers.'}
                         </Text>
                     </Column>
                 </Inline>

@@ -125,8 +125,8 @@ const useStyles = makeStyles((colors) => ({
     round: { width: SIZE.touch, height: SIZE.touch, alignItems: 'center', justifyContent: 'center' },
     badge: {
         position: 'absolute',
-        top: 2,
-        right: 0,
+        top: 0,
+        left: SIZE.touch / 2 + 2,
         minWidth: 18,
         alignItems: 'center',
         paddingHorizontal: SPACE.xs,

@@ -187,14 +187,13 @@ const useStyles = makeStyles((colors) => ({
     chipSelected: { borderColor: colors.brand, backgroundColor: colors.brandTint },
     segments: { flexDirection: 'row', padding: 2, borderRadius: RADIUS.control + 2, backgroundColor: colors.sunken },
     segment: {
-        flexGrow: 1,
-        flexShrink: 1,
+        flex: 1,
         minHeight: SIZE.touch,
         justifyContent: 'center',
         paddingHorizontal: SPACE.sm,
         borderRadius: RADIUS.control
     },
-    segmentSelected: { backgroundColor: colors.surface, boxShadow: SHADOW.card },
+    segmentSelected: { backgroundColor: colors.raised, boxShadow: SHADOW.card },
     choiceRow: {
         minHeight: SIZE.touch,
         flexDirection: 'row',

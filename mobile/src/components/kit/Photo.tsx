@@ -13,7 +13,8 @@ interface Props {
     previewUrl?: string | null;
     /** Leave it out where the text beside the photo already names it. */
     label?: string;
-    size?: number;
+    /** The side of the square, or as wide as its place. */
+    size?: number | 'fill';
     /** Replaces the square of `size`. */
     style?: StyleProp<ViewStyle>;
     fit?: 'cover' | 'contain';
@@ -35,7 +36,7 @@ export function Photo({
     const attempt = `${url} ${useOnline()}`;
     const [failed, setFailed] = useState<string>();
     return (
-        <View style={[styles.frame, style ?? { width: size, height: size }]}>
+        <View style={[styles.frame, style ?? (size === 'fill' ? styles.fill : { width: size, height: size })]}>
             {previewUrl && (
                 <Image
                     source={{ uri: absoluteUrl(previewUrl) }}
@@ -68,5 +69,6 @@ const useStyles = makeStyles((colors) => ({
         overflow: 'hidden',
         borderRadius: RADIUS.control,
         backgroundColor: colors.sunken
-    }
+    },
+    fill: { width: '100%', aspectRatio: 1 }
 }));

@@ -1,8 +1,7 @@
-import { COUNTRY_NAMES } from '@vintage-parts/contract';
 import { useState } from 'react';
 import { FlatList, Keyboard, View } from 'react-native';
 import { SIZE, SPACE } from '../../constants/theme';
-import { optionsOf, type Option } from '../../utils/text';
+import type { Option } from '../../utils/text';
 import { Touch } from './Button';
 import { RadioRow, type ChoiceProps } from './Choices';
 import { Field, type FieldProps } from './Field';
@@ -15,7 +14,7 @@ const SEARCH_FROM = 16;
 
 type Searchable<Value> = Option<Value> & { alsoKnownAs?: string };
 
-interface Props<Value> extends ChoiceProps<Value>, FieldProps {
+export interface PickerProps<Value> extends ChoiceProps<Value>, FieldProps {
     options: readonly Searchable<Value>[];
     placeholder?: string;
 }
@@ -35,7 +34,7 @@ function matching<Value>(options: readonly Searchable<Value>[], typed: string) {
 }
 
 /** One of many options, chosen in a sheet. Long lists gain a search box. */
-export function Picker<Value>({ options, value, onChange, placeholder = 'Choose', ...field }: Props<Value>) {
+export function Picker<Value>({ options, value, onChange, placeholder = 'Choose', ...field }: PickerProps<Value>) {
     const styles = useInputStyles();
     const [search, setSearch] = useState<string | null>(null);
     const chosen = options.find((option) => option.value === value);
@@ -92,22 +91,4 @@ export function Picker<Value>({ options, value, onChange, placeholder = 'Choose'
             )}
         </Field>
     );
-}
-
-const OTHER_NAMES: Record<string, string> = {
-    GB: 'UK,Great Britain,England,Scotland,Wales,Northern Ireland',
-    US: 'USA,America',
-    NL: 'Holland',
-    DE: 'Deutschland',
-    CZ: 'Czech Republic',
-    AE: 'UAE',
-    TR: 'Turkey'
-};
-
-const COUNTRIES = optionsOf(COUNTRY_NAMES).map((country) => ({ ...country, alsoKnownAs: OTHER_NAMES[country.value] }));
-
-/** `anyLabel` adds a first option whose value is the empty string. */
-export function CountryPicker({ anyLabel, ...props }: Omit<Props<string>, 'options'> & { anyLabel?: string }) {
-    const options = anyLabel ? [{ value: '', label: anyLabel }, ...COUNTRIES] : COUNTRIES;
-    return <Picker placeholder="Choose a country" options={options} {...props} />;
 }

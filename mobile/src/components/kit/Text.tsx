@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps } from 'react';
-import { ActivityIndicator, Text as NativeText, type TextProps } from 'react-native';
+import { ActivityIndicator, Text as NativeText, View, type TextProps } from 'react-native';
 import { SIZE, TYPE, type ColorName } from '../../constants/theme';
 import { useColors } from '../../hooks/useTheme';
 
@@ -34,7 +34,12 @@ export function Icon({
     color?: ColorName;
     size?: number;
 }) {
-    return <Ionicons aria-hidden name={name} size={size} color={useColors()[color]} />;
+    // The box keeps its size while the font loads, so that nothing jumps.
+    return (
+        <View aria-hidden style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>
+            <Ionicons name={name} size={size} color={useColors()[color]} />
+        </View>
+    );
 }
 
 export function Spinner({ label = 'Loading', color = 'brand' }: { label?: string; color?: ColorName }) {

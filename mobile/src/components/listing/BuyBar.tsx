@@ -8,7 +8,7 @@ import {
 } from '@vintage-parts/contract';
 import { useUser } from '../../contexts/SessionContext';
 import { useOnline } from '../../hooks/useOnline';
-import { Button, Column, Inline, Text } from '../kit';
+import { PriceBar, Text } from '../kit';
 
 const NOT_ON_SALE: Partial<Record<ListingStatus, string>> = {
     sold_out: 'This part has sold out.',
@@ -29,25 +29,19 @@ export function BuyBar({ listing }: { listing: ListingDetail | SearchCard }) {
     const { price_cents, currency } = listing;
     return (
         <>
-            <Inline gap="md" wrap>
-                {price_cents !== null && currency !== null && (
-                    <Column gap="none">
-                        <Text variant="title">
-                            {formatMoney(orderAmounts(price_cents, 1, 0).total_cents, currency)}
-                        </Text>
-                        <Text variant="caption" color="muted">
-                            with the fee, plus shipping
-                        </Text>
-                    </Column>
-                )}
-                <Column grow style={{ minWidth: 96 }}>
-                    <Button
-                        label="Buy"
-                        disabled={Boolean(reason)}
-                        onPress={() => navigation.navigate('Checkout', { listingId: listing.id })}
-                    />
-                </Column>
-            </Inline>
+            <PriceBar
+                amount={
+                    price_cents === null
+                        ? null
+                        : currency && formatMoney(orderAmounts(price_cents, 1, 0).total_cents, currency)
+                }
+                note="with the fee, plus shipping"
+                action={{
+                    label: 'Buy',
+                    disabled: Boolean(reason),
+                    onPress: () => navigation.navigate('Checkout', { listingId: listing.id })
+                }}
+            />
             {reason && (
                 <Text variant="label" color="warning" center>
                     {reason}

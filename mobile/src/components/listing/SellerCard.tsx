@@ -1,5 +1,5 @@
 import { countryName, type SellerSummary } from '@vintage-parts/contract';
-import { counted } from '../../utils/text';
+import { formatRating } from '../../utils/text';
 import { Card, Inline, Row, Stars, StatusChip, Text } from '../kit';
 
 export function SellerCard({ seller }: { seller: SellerSummary }) {
@@ -10,9 +10,7 @@ export function SellerCard({ seller }: { seller: SellerSummary }) {
                 <Inline>
                     {seller.rating !== null && <Stars value={seller.rating} />}
                     <Text variant="small" color="muted">
-                        {seller.rating === null
-                            ? 'No ratings yet'
-                            : `${seller.rating.toFixed(1)} from ${counted(seller.rating_count, 'rating')}`}
+                        {formatRating(seller)}
                     </Text>
                 </Inline>
                 {seller.vetted && <StatusChip label="Vetted seller" tone="warning" icon="ribbon" />}

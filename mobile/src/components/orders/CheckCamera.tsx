@@ -1,12 +1,11 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import * as Linking from 'expo-linking';
 import { useEffect, useRef, useState } from 'react';
-import { AppState, Modal, Platform, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppState, Platform, ScrollView, View } from 'react-native';
 import { OPACITY, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useCommand } from '../../hooks/useCommand';
 import { makeStyles } from '../../hooks/useTheme';
-import { Column, EmptyState, IconButton, Inline, Notice, Text, Touch } from '../kit';
+import { Column, EmptyState, FullScreen, IconButton, Inline, Notice, Text, Touch } from '../kit';
 
 interface Props {
     subject: { label: string; hint: string };
@@ -19,7 +18,7 @@ interface Props {
 /** The camera, with what to photograph. Render it only while it is open: opening asks for the permission. */
 export function CheckCamera({ subject, position, onTaken, onClose }: Props) {
     const styles = useStyles();
-    const insets = useSafeAreaInsets();
+
     const [permission, ask, reread] = useCameraPermissions({ get: false });
     const [broken, setBroken] = useState(false);
     const awaitingSettings = permission?.granted === false;
@@ -32,43 +31,35 @@ export function CheckCamera({ subject, position, onTaken, onClose }: Props) {
     }, [awaitingSettings, reread]);
 
     return (
-        <Modal
-            statusBarTranslucent
-            navigationBarTranslucent
-            animationType="fade"
-            aria-label="Camera"
-            onRequestClose={onClose}
-        >
-            <View style={[styles.frame, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-                <Inline style={styles.bar}>
-                    <Column gap="none" grow aria-live="polite">
-                        <Text variant="caption" color="onBrand">{`Photo ${position}`}</Text>
-                        <Text role="heading" aria-level={2} variant="heading" color="onBrand">
-                            {subject.label}
-                        </Text>
-                    </Column>
-                    <IconButton label="Close the camera" icon="close" color="onBrand" onPress={onClose} />
-                </Inline>
-                {(awaitingSettings || broken) && (
-                    <ScrollView style={styles.page}>
-                        {broken ? (
-                            <EmptyState
-                                icon="camera-outline"
-                                tone="danger"
-                                title="The camera did not start"
-                                message="Close any other app that is using it."
-                                action={{ label: 'Try again', onPress: () => setBroken(false) }}
-                            />
-                        ) : (
-                            <PermissionNeeded onAsk={ask} />
-                        )}
-                    </ScrollView>
-                )}
-                {permission?.granted && !broken && (
-                    <Viewfinder hint={subject.hint} onTaken={onTaken} onBroken={() => setBroken(true)} />
-                )}
-            </View>
-        </Modal>
+        <FullScreen label="Camera" onClose={onClose}>
+            <Inline style={styles.bar}>
+                <Column gap="none" grow aria-live="polite">
+                    <Text variant="caption" color="onBrand">{`Photo ${position}`}</Text>
+                    <Text role="heading" aria-level={2} variant="heading" color="onBrand">
+                        {subject.label}
+                    </Text>
+                </Column>
+                <IconButton label="Close the camera" icon="close" color="onBrand" onPress={onClose} />
+            </Inline>
+            {(awaitingSettings || broken) && (
+                <ScrollView style={styles.page}>
+                    {broken ? (
+                        <EmptyState
+                            icon="camera-outline"
+                            tone="danger"
+                            title="The camera did not start"
+                            message="Close any other app that is using it."
+                            action={{ label: 'Try again', onPress: () => setBroken(false) }}
+                        />
+                    ) : (
+                        <PermissionNeeded onAsk={ask} />
+                    )}
+                </ScrollView>
+            )}
+            {permission?.granted && !broken && (
+                <Viewfinder hint={subject.hint} onTaken={onTaken} onBroken={() => setBroken(true)} />
+            )}
+        </FullScreen>
     );
 }
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE } from '../../constants/theme';
+import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import type { PhotoSlot } from '../../hooks/useCheckPhotos';
 import { useColors } from '../../hooks/useTheme';
-import { Button, Field, Icon, Notice, Photo, Text, Touch } from '../kit';
+import { Button, Field, Grid, Icon, Notice, Photo, Text, Touch } from '../kit';
 import { CheckCamera } from './CheckCamera';
 
 interface Props {
@@ -32,11 +32,11 @@ export function CheckPhotos({ slots, error, onTaken }: Props) {
                 error={error}
                 hint={`${slots.length - missing.length} of ${slots.length} taken.${missing.length < slots.length ? ' Tap a photo to retake it.' : ''}`}
             >
-                <View style={styles.grid}>
+                <Grid tile={SIZE.photo}>
                     {slots.map((slot) => (
                         <Tile key={slot.key} slot={slot} onPress={() => setAimedAt(slot.key)} />
                     ))}
-                </View>
+                </Grid>
             </Field>
             {failed?.error && (
                 <Notice
@@ -74,7 +74,7 @@ function Tile({ slot: { label, uri, error }, onPress }: { slot: PhotoSlot; onPre
     const backgroundColor = useColors().surface;
     return (
         <Touch label={`${uri ? 'Retake' : 'Take'} photo: ${label}`} onPress={onPress} style={styles.tile}>
-            <Photo url={uri} icon="camera-outline" style={styles.photo} />
+            <Photo url={uri} icon="camera-outline" size="fill" />
             <Text variant="caption" color={uri ? 'text' : 'muted'}>
                 {label}
             </Text>
@@ -88,8 +88,6 @@ function Tile({ slot: { label, uri, error }, onPress }: { slot: PhotoSlot; onPre
 }
 
 const styles = StyleSheet.create({
-    grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.xs },
-    tile: { width: '33.33%', maxWidth: 140, gap: SPACE.xs, padding: SPACE.xs },
-    photo: { width: '100%', aspectRatio: 1 },
-    mark: { position: 'absolute', top: SPACE.sm, right: SPACE.sm, borderRadius: RADIUS.pill }
+    tile: { gap: SPACE.xs },
+    mark: { position: 'absolute', top: SPACE.xs, right: SPACE.xs, borderRadius: RADIUS.pill }
 });

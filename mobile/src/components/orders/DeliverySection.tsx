@@ -1,7 +1,8 @@
 import { UNSHIPPED_STATUSES, type Order } from '@vintage-parts/contract';
-import { formatDay } from '../../utils/orderGuidance';
+import { openOutside } from '../../services/outside';
+import { formatDay } from '../../utils/dates';
 import { counted, formatAddress, joined } from '../../utils/text';
-import { Button, Card, openOutside, Row, Section } from '../kit';
+import { Button, Card, Row, Section } from '../kit';
 
 export function LabelButton({ order: { label_url, status, collected_at } }: { order: Order }) {
     const atHome =

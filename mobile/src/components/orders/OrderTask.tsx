@@ -3,8 +3,8 @@ import { ORDER_STATUS_LABELS, stepRefusal, type Order, type OrderStep } from '@v
 import type { ComponentType } from 'react';
 import { useToast } from '../../contexts/feedback';
 import { ORDER_POLL_MS, useOrder } from '../../hooks/useOrder';
-import type { ApiError } from '../../services/ApiError';
-import { Button, EmptyState, ErrorNotice, LoadedScreen, Screen } from '../kit';
+
+import { EmptyState, LoadedScreen, Screen } from '../kit';
 import { STATUS_LOOKS } from './statusLooks';
 
 export interface TaskProps {
@@ -50,20 +50,5 @@ export function OrderTask({ orderId, step, form: Form }: Props) {
                 )
             }
         </LoadedScreen>
-    );
-}
-
-export function SubmitBar({
-    label,
-    form
-}: {
-    label: string;
-    form: { error?: ApiError; busy: boolean; submit(): void };
-}) {
-    return (
-        <>
-            <ErrorNotice error={form.error} onRetry={form.submit} />
-            <Button label={label} needsServer busy={form.busy} onPress={form.submit} />
-        </>
     );
 }

@@ -14,7 +14,7 @@ export function PartSummary({ listing, detail, children }: Props) {
         <Inline gap="md">
             <Photo url={listing.photos[0]?.thumbnail_url} />
             <Column gap="xs" grow>
-                <Text variant="strong" numberOfLines={2}>
+                <Text variant="strong" numberOfLines={3}>
                     {listing.title}
                 </Text>
                 <Text variant="small" color="muted">

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Setback } from '../../hooks/usePayment';
 import { useResource } from '../../hooks/useResource';
 import { account } from '../../services/accounts';
-import { formatAddress } from '../../utils/text';
+import { formatAddress, formatPurchase } from '../../utils/text';
 import { Button, Card, Column, Divider, Loaded, Notice, RadioRow, Screen, Section, Text } from '../kit';
 
 interface Props {
@@ -45,7 +45,7 @@ export function PaymentForm({ order, setback, busy, onPay }: Props) {
                 </Column>
                 <Divider />
                 <Text variant="label" center numberOfLines={2}>
-                    {order.qty > 1 ? `${order.qty} × ${order.listing.title}` : order.listing.title}
+                    {formatPurchase(order)}
                 </Text>
                 {order.address && (
                     <Text variant="small" color="muted" center>

@@ -4,8 +4,7 @@ import { useToast } from '../../contexts/feedback';
 import { useForm } from '../../hooks/useForm';
 import { orders } from '../../services/orders';
 import { counted } from '../../utils/text';
-import { Field, Icon, Inline, Sheet, TextField, Touch } from '../kit';
-import { SubmitBar } from './OrderTask';
+import { Field, Icon, Inline, Sheet, SubmitBar, TextField, Touch } from '../kit';
 
 interface Props {
     order: Order;

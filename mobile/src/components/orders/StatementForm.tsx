@@ -12,9 +12,9 @@ import { useUploads } from '../../hooks/useUploads';
 import { useUploadsField } from '../../hooks/useUploadsField';
 import { orders } from '../../services/orders';
 import { formatDateTime } from '../../utils/dates';
-import { Card, Column, Field, Notice, RadioRow, Screen, Text, TextField } from '../kit';
+import { Card, Column, Field, Notice, RadioRow, Screen, SubmitBar, Text, TextField } from '../kit';
 import { UploadGrid } from '../uploads/UploadGrid';
-import { SubmitBar, type TaskProps } from './OrderTask';
+import type { TaskProps } from './OrderTask';
 
 const REASONS: Record<DisputeReason, { detail: string; photos: string }> = {
     not_received: { detail: 'The parcel has not reached you', photos: 'Any notice from the carrier helps.' },
@@ -51,7 +51,8 @@ export function StatementForm({ order, onDone }: TaskProps) {
         <Screen footer={<SubmitBar label={opening ? 'Submit dispute' : 'Submit statement'} form={form} />}>
             {opening && order.escrow_deadline && (
                 <Notice
-                    tone="brand"
+                    tone="success"
+                    icon="shield-checkmark"
                     title="The money stays in escrow"
                     message={`A reviewer reads both sides, then refunds you or pays the seller by ${formatDateTime(order.escrow_deadline)}.`}
                 />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { makeStyles, useColors } from '../../hooks/useTheme';
 import { orderSentence } from '../../utils/orderGuidance';
+import { formatPurchase } from '../../utils/text';
 import { Card, Column, Icon, Inline, Photo, Text } from '../kit';
 import { STATUS_LOOKS } from './statusLooks';
 
@@ -28,7 +29,7 @@ export function StatusHeader({ order }: { order: Order }) {
                 <Photo url={order.listing.photos[0]?.thumbnail_url} size={SPACE.xl + SPACE.md} />
                 <Column gap="none" grow>
                     <Text variant="label" numberOfLines={2}>
-                        {order.qty > 1 ? `${order.qty} × ${order.listing.title}` : order.listing.title}
+                        {formatPurchase(order)}
                     </Text>
                     <Text variant="small" color="muted" numberOfLines={1}>
                         {order.role === 'seller' ? `Sold to ${order.buyer_name}` : `Sold by ${order.seller_name}`}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE, type Tone } from '../../constants/theme';
 import { makeStyles, useColors } from '../../hooks/useTheme';
-import { Column, Icon, Inline, Text, type IconName } from '../kit';
+import { Column, Icon, Inline, Text, TwoLines, type IconName } from '../kit';
 
 export interface TrailStop {
     title: string;
@@ -34,16 +34,13 @@ export function Trail({ label, stops }: { label: string; stops: TrailStop[] }) {
                             </View>
                             {next && <View style={[styles.line, next.mark && styles.travelled]} />}
                         </Column>
-                        <Column gap="none" grow style={[styles.words, next && styles.spaced]}>
-                            <Text variant={current ? 'strong' : 'body'} color={mark ? 'text' : 'muted'}>
-                                {title}
-                            </Text>
-                            {detail ? (
-                                <Text variant="small" color="muted">
-                                    {detail}
+                        <Inline align="flex-start" grow style={[styles.words, next && styles.spaced]}>
+                            <TwoLines detail={detail}>
+                                <Text variant={current ? 'strong' : 'body'} color={mark ? 'text' : 'muted'}>
+                                    {title}
                                 </Text>
-                            ) : null}
-                        </Column>
+                            </TwoLines>
+                        </Inline>
                     </Inline>
                 );
             })}

@@ -4,7 +4,7 @@ import type { IconName } from '../kit';
 
 export const STATUS_LOOKS: Record<OrderStatus, { tone: Tone; icon: IconName }> = {
     pending_payment: { tone: 'warning', icon: 'card' },
-    paid_in_escrow: { tone: 'brand', icon: 'lock-closed' },
+    paid_in_escrow: { tone: 'success', icon: 'lock-closed' },
     check_submitted: { tone: 'info', icon: 'camera' },
     check_approved: { tone: 'success', icon: 'shield-checkmark' },
     check_rejected: { tone: 'danger', icon: 'close-circle' },

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useToast } from '../../contexts/feedback';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import type { ApiError } from '../../services/ApiError';
-import { Button, ErrorNotice, Screen } from '../kit';
+
+import { Screen, SubmitBar, type Submittable } from '../kit';
 
 interface Props {
-    form: { dirty: boolean; busy: boolean; submitted: boolean; error?: ApiError; submit(): void };
+    form: Submittable & { dirty: boolean; submitted: boolean };
     /** What is being saved: "password". */
     subject: string;
     children: ReactNode;
@@ -20,14 +20,9 @@ export function SaveScreen({ form, subject, children }: Props) {
     useEffect(() => {
         if (!form.submitted) return;
         toast(`Saved your ${subject}`);
-        navigation.goBack();
+        // The user may have gone elsewhere while a slow save was under way.
+        if (navigation.isFocused()) navigation.goBack();
     }, [form.submitted, subject, toast, navigation]);
 
-    const footer = (
-        <>
-            <ErrorNotice error={form.error} onRetry={form.submit} />
-            <Button label={`Save ${subject}`} needsServer busy={form.busy} onPress={form.submit} />
-        </>
-    );
-    return <Screen footer={footer}>{children}</Screen>;
+    return <Screen footer={<SubmitBar label={`Save ${subject}`} form={form} />}>{children}</Screen>;
 }

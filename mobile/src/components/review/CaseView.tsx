@@ -1,7 +1,7 @@
 import type { Queue, ReviewCase } from '@vintage-parts/contract';
 import type { ComponentType, ReactNode } from 'react';
 import { useReviewCase } from '../../hooks/useReviewCase';
-import { Pending, type Refreshable } from '../kit';
+import { Pending, Text, type Refreshable } from '../kit';
 import { ApplicationFacts } from '../selling/ApplicationFacts';
 import { CheckCaseEvidence } from './CheckCaseEvidence';
 import { DecisionBar } from './DecisionBar';
@@ -55,7 +55,14 @@ export function CaseView({ queue, id, Frame, onNext, onRevoked }: Props) {
 function Evidence({ item }: { item: ReviewCase }) {
     switch (item.queue) {
         case 'applications':
-            return <ApplicationFacts application={item.application} />;
+            return (
+                <>
+                    <Text role="heading" aria-level={2} variant="title" selectable>
+                        {item.application.business_name}
+                    </Text>
+                    <ApplicationFacts application={item.application} />
+                </>
+            );
         case 'listings':
             return <ListingEvidence item={item} />;
         case 'checks':

@@ -1,5 +1,4 @@
 import { shipBy, type CheckCase } from '@vintage-parts/contract';
-import { SIZE } from '../../constants/theme';
 import { formatDateTime } from '../../utils/dates';
 import { formatTimeLeft } from '../../utils/timeLeft';
 import { Card, Icon, Inline, Notice, Section, Text } from '../kit';
@@ -28,7 +27,7 @@ export function CheckCaseEvidence({ item: { id, open, order, guide, shipping_war
                 first={
                     check && (
                         <Section title={check.id === id ? 'As packed' : 'As packed in a later check'}>
-                            <CheckEvidence check={check} photoSize={SIZE.tile - 8} />
+                            <CheckEvidence check={check} />
                         </Section>
                     )
                 }

@@ -19,7 +19,9 @@ export function DecisionEntry({ decision }: { decision: Decision }) {
     return (
         <Column gap="xs">
             <StatusChip label={outcomeOf(decision)} tone={tone} />
-            <Text variant="strong">{subject_title}</Text>
+            <Text variant="strong" numberOfLines={2}>
+                {subject_title}
+            </Text>
             {reason ? <Text variant="small">{reason}</Text> : null}
             <Text variant="small" color="muted">{`${reviewer_name} · ${formatDateTime(created_at)}`}</Text>
         </Column>

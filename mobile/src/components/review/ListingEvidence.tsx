@@ -1,10 +1,11 @@
 import { formatParcel, LISTING_FIELDS, type ListingCase, type ListingFlag, type Parcel } from '@vintage-parts/contract';
+import { SIZE, SPACE } from '../../constants/theme';
+import { useIsWide } from '../../hooks/useTheme';
 import { describeField } from '../../utils/listingWords';
 import { formatFitment } from '../../utils/text';
-import { Card, Column, Divider, Fact, Inline, Notice, Text } from '../kit';
+import { Card, Column, Divider, Fact, Gallery, Inline, Notice, Text } from '../kit';
 import { ListingStatusChip } from '../selling/ListingStatusChip';
 import { ListingChanges } from './ListingChanges';
-import { PhotoWall } from './PhotoWall';
 
 export const FLAG_LABELS: Record<ListingFlag['kind'], string> = {
     reused_photo: 'Reused photo',
@@ -14,6 +15,7 @@ export const FLAG_LABELS: Record<ListingFlag['kind'], string> = {
 const FACTS = ['part_number', 'category', 'condition', 'quantity'] as const;
 
 export function ListingEvidence({ item: { listing, flags, second_look, approved, open } }: { item: ListingCase }) {
+    const photoWidth = useIsWide() ? 2 * SIZE.tile : SIZE.tile + SPACE.xl;
     return (
         <>
             <Column gap="xs">
@@ -38,7 +40,7 @@ export function ListingEvidence({ item: { listing, flags, second_look, approved,
                 />
             )}
             {approved && open && <ListingChanges listing={listing} approved={approved} />}
-            <PhotoWall photos={listing.photos} />
+            <Gallery whole files={listing.photos} size={photoWidth} />
             <Card>
                 <Fact label="Fits" value={[listing, ...listing.also_fits].map(formatFitment).join('\n')} />
                 {FACTS.map((field) => (

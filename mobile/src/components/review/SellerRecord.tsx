@@ -4,7 +4,7 @@ import { REVOKING_REASONS } from '../../constants/verdicts';
 import { useToast } from '../../contexts/feedback';
 import { review } from '../../services/review';
 import { formatDate } from '../../utils/dates';
-import { counted, joined } from '../../utils/text';
+import { formatRating, joined } from '../../utils/text';
 import { Button, Card, Divider, Fact, Row, Section } from '../kit';
 import { DecisionEntry } from './DecisionEntry';
 import { useReasonForm } from './ReasonField';
@@ -26,7 +26,7 @@ export function SellerRecord({ seller, title = 'Seller', onRevoked }: Props) {
         setRevoking(false);
         await onRevoked();
     });
-    const { rating, rating_count } = seller;
+
     const hasSold = seller.vetted || seller.approved_listings + seller.rejected_listings > 0;
 
     return (
@@ -35,19 +35,12 @@ export function SellerRecord({ seller, title = 'Seller', onRevoked }: Props) {
                 <Row
                     icon="storefront-outline"
                     title={seller.name}
-                    detail={joined([seller.country && countryName(seller.country), seller.email])}
+                    detail={joined([seller.country && countryName(seller.country), seller.email], '\n')}
                 />
                 <Fact label="Member since" value={formatDate(seller.member_since)} />
                 {hasSold && (
                     <>
-                        <Fact
-                            label="Rating"
-                            value={
-                                rating === null
-                                    ? 'None yet'
-                                    : `${rating.toFixed(1)} from ${counted(rating_count, 'rating')}`
-                            }
-                        />
+                        <Fact label="Rating" value={formatRating(seller)} />
                         <Fact label="Listings approved" value={String(seller.approved_listings)} />
                         <Fact label="Listings rejected" value={String(seller.rejected_listings)} />
                         <Fact label="Disputes lost" value={String(seller.disputes_lost)} />

@@ -1,20 +1,21 @@
 import { formatMoney, type DisputeCase, type ReviewCase } from '@vintage-parts/contract';
 import type { Verdict } from '../../services/review';
+import { sellerShare } from '../../utils/orderMoney';
 
 export const TAKE_DOWN =
     'The listing leaves sale at once. The seller can edit it and submit it again. Paid orders are not affected.';
 
 export function overdueWarning({ order }: DisputeCase): string {
-    const { total_cents, item_cents, qty, currency } = order;
+    const { total_cents, currency } = order;
     return (
         `The buyer has already been refunded ${formatMoney(total_cents, currency)}, at the 14-day deadline. ` +
-        `If you pay the seller, the ${formatMoney(item_cents * qty, currency)} comes from the platform's own account ` +
+        `If you pay the seller, the ${formatMoney(sellerShare(order), currency)} comes from the platform's own account ` +
         'and waits for the operator to send it.'
     );
 }
 
 function disputeConsequence(item: DisputeCase, verdict: Verdict): string {
-    const { total_cents, item_cents, qty, currency, dispute } = item.order;
+    const { total_cents, currency, dispute } = item.order;
     if (dispute?.overdue) {
         return verdict === 'reject'
             ? overdueWarning(item)
@@ -22,7 +23,7 @@ function disputeConsequence(item: DisputeCase, verdict: Verdict): string {
     }
     return verdict === 'approve'
         ? `The buyer gets ${formatMoney(total_cents, currency)} back, and the seller gets nothing. This cannot be undone.`
-        : `The seller gets ${formatMoney(item_cents * qty, currency)}, and the buyer gets no refund. This cannot be undone.`;
+        : `The seller gets ${formatMoney(sellerShare(item.order), currency)}, and the buyer gets no refund. This cannot be undone.`;
 }
 
 /** What a verdict that needs a reason will do. */

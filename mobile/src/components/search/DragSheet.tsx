@@ -4,11 +4,11 @@ import BottomSheet, {
     type BottomSheetBackdropProps
 } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { Modal, useWindowDimensions } from 'react-native';
+import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SIZE, SPACE } from '../../constants/theme';
-import { makeStyles } from '../../hooks/useTheme';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { makeStyles, useGutter } from '../../hooks/useTheme';
 import { Column, SheetHeader } from '../kit';
 
 const SNAP_POINTS = ['96%'];
@@ -33,7 +33,7 @@ interface Props {
 export function DragSheet({ title, onClose, footer, children }: Props) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const marginHorizontal = Math.max(0, (useWindowDimensions().width - SIZE.readable) / 2);
+    const marginHorizontal = useGutter();
     return (
         <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
             <GestureHandlerRootView>

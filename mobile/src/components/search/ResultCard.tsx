@@ -9,7 +9,7 @@ import {
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { SIZE, SPACE } from '../../constants/theme';
-import { formatFitment, joined } from '../../utils/text';
+import { formatYears, joined } from '../../utils/text';
 import { Card, Column, Inline, Photo, Text } from '../kit';
 
 interface Props {
@@ -24,6 +24,12 @@ export const ResultCard = memo(function ResultCard({ card, rates, ownCurrency, o
     const about = approximateMoney(card.price_cents, card.currency, ownCurrency, rates);
     const condition = CONDITION_LABELS[card.condition];
     const country = countryName(card.seller_country);
+    // The years come first: the title seldom has them, and a narrow card cuts this line short.
+    const others = card.also_fits.length;
+    const fitment = joined(
+        [formatYears(card.year_from, card.year_to), card.make, card.model, others > 0 && `and ${others} more`],
+        ' '
+    );
     return (
         <Card
             label={joined([card.title, price, about, condition, country], ', ')}
@@ -33,11 +39,11 @@ export const ResultCard = memo(function ResultCard({ card, rates, ownCurrency, o
             <Photo url={card.photo_url} style={styles.photo} />
             <Column gap="xs" grow style={styles.text}>
                 <Column gap="none">
-                    <Text variant="strong" numberOfLines={2}>
+                    <Text variant="strong" numberOfLines={3}>
                         {card.title}
                     </Text>
                     <Text variant="small" color="muted" numberOfLines={1}>
-                        {joined([formatFitment(card), card.also_fits.length > 0 && `+${card.also_fits.length}`], ' ')}
+                        {fitment}
                     </Text>
                 </Column>
                 <Column gap="none">

@@ -12,9 +12,8 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useUploads } from '../../hooks/useUploads';
 import { useUploadsField } from '../../hooks/useUploadsField';
 import { applications } from '../../services/selling';
-import { Button, CountryPicker, ErrorNotice, Notice, Screen, TextField } from '../kit';
+import { CountryPicker, FormStep, Notice, Screen, SubmitBar, TextField } from '../kit';
 import { UploadGrid } from '../uploads/UploadGrid';
-import { FormStep } from './FormStep';
 
 interface Props {
     /** A rejected application, whose answers the form starts from. */
@@ -46,19 +45,13 @@ export function ApplicationForm({ previous, onSent }: Props) {
     useUploadsField(documents, (document_paths) => form.set({ document_paths }));
     useLeaveGuard(form.dirty || Boolean(documents.fault));
 
-    const footer = (
-        <>
-            <ErrorNotice error={form.error} onRetry={form.submit} />
-            <Button label={previous ? 'Apply again' : 'Apply'} needsServer busy={form.busy} onPress={form.submit} />
-        </>
-    );
     return (
-        <Screen footer={footer}>
+        <Screen footer={<SubmitBar label={previous ? 'Apply again' : 'Apply'} form={form} />}>
             {previous ? (
                 <Notice tone="danger" title="Rejected" message={previous.reason ?? ''} />
             ) : (
                 <Notice
-                    tone="brand"
+                    icon="shield-checkmark"
                     title="A person checks every seller"
                     message="That is why buyers here trust a stranger abroad with their money. We will notify you of the decision."
                 />

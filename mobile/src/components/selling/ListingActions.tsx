@@ -7,7 +7,7 @@ import { useCommand } from '../../hooks/useCommand';
 import { useForm } from '../../hooks/useForm';
 import { useMarketplace } from '../../hooks/useMarketplace';
 import { useOnline } from '../../hooks/useOnline';
-import { forgetUnsavedListing } from '../../hooks/useUnsavedListing';
+import { discardListingDraft } from '../../services/drafts';
 import { ownListings } from '../../services/selling';
 import { readWhole, thisYear } from '../../utils/listingForm';
 import { Button, Column, ErrorNotice, Notice, Row, Sheet, Spinner, Text, TextField } from '../kit';
@@ -134,7 +134,7 @@ function Delete({ listing, onClose }: Props) {
     const toast = useToast();
     const command = useCommand(async () => {
         await ownListings.remove(listing.id);
-        forgetUnsavedListing(listing.id);
+        discardListingDraft(listing.id);
         toast('Deleted');
         onClose();
     });

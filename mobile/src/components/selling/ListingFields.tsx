@@ -11,11 +11,10 @@ import { useMarketplace } from '../../hooks/useMarketplace';
 import { readPrice, type ListingText } from '../../utils/listingForm';
 import { readParcel } from '../../utils/parcelForm';
 import { optionsOf } from '../../utils/text';
-import { ChipChoice, Inline, Picker, TextField } from '../kit';
+import { ChipChoice, FormStep, Inline, Picker, TextField } from '../kit';
 import { UploadGrid } from '../uploads/UploadGrid';
 import { CoverageNotice } from './CoverageNotice';
 import { AlsoFitsRows, FitmentFields } from './FitmentFields';
-import { FormStep } from './FormStep';
 import { ParcelFields } from './ParcelFields';
 
 const CATEGORIES = optionsOf(CATEGORY_LABELS);

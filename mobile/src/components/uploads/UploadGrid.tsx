@@ -3,7 +3,7 @@ import { OPACITY, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useOnline } from '../../hooks/useOnline';
 import { makeStyles } from '../../hooks/useTheme';
 import type { Upload, Uploads } from '../../hooks/useUploads';
-import { Field, Icon, IconButton, Inline, Notice, Photo, StatusChip, Text, Touch, type FieldProps } from '../kit';
+import { Field, Grid, Icon, IconButton, Notice, Photo, StatusChip, Text, Touch, type FieldProps } from '../kit';
 
 interface Props extends FieldProps {
     uploads: Uploads;
@@ -18,7 +18,7 @@ export function UploadGrid({ uploads, ordered, ...field }: Props) {
     const { items, noun, max } = uploads;
     return (
         <Field {...field}>
-            <Inline wrap>
+            <Grid tile={SIZE.tile - SPACE.sm}>
                 {items.map((item, index) => (
                     <Tile key={item.id} {...{ item, index, uploads, ordered }} />
                 ))}
@@ -34,7 +34,7 @@ export function UploadGrid({ uploads, ordered, ...field }: Props) {
                         <Text variant="caption" color="muted">{`${items.length} of ${max}`}</Text>
                     </Touch>
                 )}
-            </Inline>
+            </Grid>
             {uploads.notice && <Notice tone="warning" message={uploads.notice} />}
             {items.map(
                 (item, index) =>
@@ -64,7 +64,7 @@ function Tile({ item, index, uploads, ordered }: { item: Upload; index: number }
     const percent = Math.round(progress * 100);
     return (
         <View>
-            <Photo url={preview} label={name} size={SIZE.tile} icon="document-text-outline" />
+            <Photo url={preview} label={name} size="fill" icon="document-text-outline" />
             <View style={[styles.corner, { top: 0, right: 0 }]}>
                 <View style={styles.disc} />
                 <IconButton
@@ -111,8 +111,7 @@ function Tile({ item, index, uploads, ordered }: { item: Upload; index: number }
 
 const useStyles = makeStyles((colors) => ({
     add: {
-        width: SIZE.tile,
-        minHeight: SIZE.tile,
+        aspectRatio: 1,
         alignItems: 'center',
         justifyContent: 'center',
         gap: SPACE.xs,

@@ -1,11 +1,12 @@
 import { Platform } from 'react-native';
 import { AuthLayout } from '../../components/auth/AuthLayout';
-import { Button, ErrorNotice, openOutside } from '../../components/kit';
+import { Button, ErrorNotice } from '../../components/kit';
 import { useSession } from '../../contexts/SessionContext';
 import { useCommand } from '../../hooks/useCommand';
 import { APP_LINK } from '../../navigation/linking';
 import type { ScreenProps } from '../../navigation/types';
 import { auth } from '../../services/accounts';
+import { openOutside } from '../../services/outside';
 
 const isPhoneBrowser = () => Platform.OS === 'web' && /Android|iPhone|iPad/.test(navigator.userAgent);
 

@@ -1,5 +1,5 @@
 import { AuthLayout } from '../../components/auth/AuthLayout';
-import { Button, ErrorNotice } from '../../components/kit';
+import { Button, SubmitBar } from '../../components/kit';
 import { ProfileFields } from '../../components/profile/ProfileFields';
 import { useSession } from '../../contexts/SessionContext';
 import { useProfileForm } from '../../hooks/useProfileForm';
@@ -15,8 +15,7 @@ export function WelcomeScreen() {
             more={<Button label="Sign out" variant="plain" onPress={signOut} />}
         >
             <ProfileFields field={form.field} />
-            <ErrorNotice error={form.error} onRetry={form.submit} />
-            <Button label="Start" needsServer busy={form.busy} onPress={form.submit} />
+            <SubmitBar label="Start" form={form} />
         </AuthLayout>
     );
 }

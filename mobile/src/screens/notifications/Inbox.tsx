@@ -1,5 +1,5 @@
 import type { NotificationKind } from '@vintage-parts/contract';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Card, Column, Icon, Inline, List, StatusChip, Text, type IconName } from '../../components/kit';
 import { useOpenMessage } from '../../hooks/useNotifier';
 import { usePagedList } from '../../hooks/usePagedList';
@@ -26,7 +26,10 @@ export function Inbox() {
         if (unread > 0) void reload();
     }, [unread, reload]);
 
-    // Seeing the list reads it. The rows stay marked until it is loaded again.
+    // Seeing the list reads it. The rows stay marked for as long as it is open, though it reloads.
+    const [fresh, setFresh] = useState<string[]>([]);
+    const arrived = list.items?.filter(({ id, read }) => !read && !fresh.includes(id)) ?? [];
+    if (arrived.length) setFresh([...fresh, ...arrived.map(({ id }) => id)]);
     const newest = list.items?.[0];
     const unreadFrom = newest && !newest.read ? newest.id : undefined;
     useEffect(() => {
@@ -46,7 +49,10 @@ export function Inbox() {
                 message: 'New matches for your saved searches, order updates and escrow deadlines arrive here.'
             }}
             renderItem={(item) => (
-                <Card label={joined([!item.read && 'New', item.title, item.body], '. ')} onPress={() => open(item)}>
+                <Card
+                    label={joined([fresh.includes(item.id) && 'New', item.title, item.body], '. ')}
+                    onPress={() => open(item)}
+                >
                     <Inline gap="md" align="flex-start">
                         <Icon name={ICONS[item.kind]} color={item.kind === 'escrow_deadline' ? 'warning' : 'brand'} />
                         <Column gap="xs" grow>
@@ -56,7 +62,7 @@ export function Inbox() {
                                 <Text variant="caption" color="muted">
                                     {formatDateTime(item.created_at)}
                                 </Text>
-                                {!item.read && <StatusChip label="New" tone="brand" />}
+                                {fresh.includes(item.id) && <StatusChip label="New" tone="brand" />}
                             </Inline>
                         </Column>
                     </Inline>

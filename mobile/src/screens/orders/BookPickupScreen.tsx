@@ -1,12 +1,13 @@
 import { fieldErrors, type Address } from '@vintage-parts/contract';
 import { useState } from 'react';
 import { AddressPicker } from '../../components/addresses/AddressPicker';
-import { ChipChoice, Field, Screen, Text } from '../../components/kit';
-import { OrderTask, SubmitBar, type TaskProps } from '../../components/orders/OrderTask';
+import { ChipChoice, Field, Screen, SubmitBar, Text } from '../../components/kit';
+import { OrderTask, type TaskProps } from '../../components/orders/OrderTask';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../navigation/types';
 import { shipping } from '../../services/orders';
-import { bookableDays, formatDay } from '../../utils/orderGuidance';
+import { formatDay } from '../../utils/dates';
+import { bookableDays } from '../../utils/orderGuidance';
 
 export function BookPickupScreen({ route }: ScreenProps<'BookPickup'>) {
     return <OrderTask orderId={route.params.orderId} step="book_pickup" form={PickupForm} />;

@@ -1,15 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { approximateMoney, formatMoney, ORDER_HOURS, type ListingDetail } from '@vintage-parts/contract';
+import { ORDER_HOURS, type ListingDetail } from '@vintage-parts/contract';
 import { useSyncExternalStore } from 'react';
 import { AddressPicker } from '../../components/addresses/AddressPicker';
 import {
     Button,
     Card,
-    Column,
     Divider,
     EmptyState,
-    ErrorNotice,
-    Inline,
     LoadedScreen,
     Notice,
     Screen,
@@ -21,9 +18,9 @@ import {
 import { AmountsBreakdown } from '../../components/orders/AmountsBreakdown';
 import { CarrierChoice } from '../../components/orders/CarrierChoice';
 import { PartSummary } from '../../components/orders/PartSummary';
+import { PayBar } from '../../components/orders/PayBar';
 import { useUser } from '../../contexts/SessionContext';
-import { useCheckout, type Checkout } from '../../hooks/useCheckout';
-import { useMarketplace } from '../../hooks/useMarketplace';
+import { useCheckout } from '../../hooks/useCheckout';
 import { useResource } from '../../hooks/useResource';
 import type { ScreenProps } from '../../navigation/types';
 import { catalogue } from '../../services/catalogue';
@@ -123,42 +120,11 @@ function CheckoutForm({ listing, reloadListing, unfinished }: FormProps) {
                 </Section>
             )}
             <Notice
-                tone="brand"
+                tone="success"
+                icon="shield-checkmark"
                 title="Protected by escrow"
                 message={`Your money is held until delivery, for at most ${ORDER_HOURS.inEscrow / 24} days. If the part has not shipped within ${ORDER_HOURS.toShip / 24} days, you are refunded in full.`}
             />
         </Screen>
-    );
-}
-
-function PayBar({ checkout: { address, quote, updating, place } }: { checkout: Checkout }) {
-    const { rates, ownCurrency } = useMarketplace();
-    const pay = () => quote && place.run(quote);
-    const blocked = address ? !quote : 'Save an address to see the total.';
-    return (
-        <>
-            <ErrorNotice error={place.error} onRetry={pay} />
-            <Inline gap="md" align="flex-start" wrap>
-                {quote && (
-                    <Column gap="none" aria-live="polite">
-                        <Text variant="title">{formatMoney(quote.total_cents, quote.currency)}</Text>
-                        <Text variant="caption" color="muted">
-                            {approximateMoney(quote.total_cents, quote.currency, ownCurrency, rates) ??
-                                'with shipping and fee'}
-                        </Text>
-                    </Column>
-                )}
-                <Column grow style={{ minWidth: 96 }}>
-                    <Button
-                        label="Pay"
-                        icon="lock-closed"
-                        needsServer
-                        busy={updating || place.busy}
-                        disabled={blocked}
-                        onPress={pay}
-                    />
-                </Column>
-            </Inline>
-        </>
     );
 }

@@ -1,6 +1,6 @@
 import { fieldErrors, trackingNumberFault } from '@vintage-parts/contract';
-import { Card, Row, Screen, TextField } from '../../components/kit';
-import { OrderTask, SubmitBar, type TaskProps } from '../../components/orders/OrderTask';
+import { Card, Row, Screen, SubmitBar, TextField } from '../../components/kit';
+import { OrderTask, type TaskProps } from '../../components/orders/OrderTask';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/types';

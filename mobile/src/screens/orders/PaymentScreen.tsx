@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Order } from '@vintage-parts/contract';
 import { useEffect } from 'react';
-import { Button, EmptyState, ErrorNotice, LoadedScreen, openOutside, Screen, Spinner } from '../../components/kit';
+import { Button, EmptyState, ErrorNotice, LoadedScreen, Screen, Spinner } from '../../components/kit';
 import { PaymentForm } from '../../components/orders/PaymentForm';
 import { useLatest } from '../../hooks/useLatest';
 import { usePayment, type Payment } from '../../hooks/usePayment';
@@ -9,6 +9,7 @@ import type { ScreenProps } from '../../navigation/types';
 import type { ApiError } from '../../services/ApiError';
 import { openPayment } from '../../services/openPayment';
 import { orders } from '../../services/orders';
+import { openOutside } from '../../services/outside';
 import { orderSentence } from '../../utils/orderGuidance';
 
 export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>) {

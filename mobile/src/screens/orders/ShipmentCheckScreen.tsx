@@ -1,11 +1,10 @@
 import { shipBy, type PackingGuide } from '@vintage-parts/contract';
-import { Card, CheckRow, Field, LoadedScreen, Notice, Screen } from '../../components/kit';
+import { Card, CheckRow, Field, FormStep, LoadedScreen, Notice, Screen, SubmitBar } from '../../components/kit';
 import { CheckPhotos } from '../../components/orders/CheckPhotos';
 import { LabelButton } from '../../components/orders/DeliverySection';
 import { RejectionNotice } from '../../components/orders/OrderNotices';
-import { OrderTask, SubmitBar, type TaskProps } from '../../components/orders/OrderTask';
+import { OrderTask, type TaskProps } from '../../components/orders/OrderTask';
 import { PartSummary } from '../../components/orders/PartSummary';
-import { FormStep } from '../../components/selling/FormStep';
 import { ParcelFields } from '../../components/selling/ParcelFields';
 import { useCheckForm } from '../../hooks/useCheckForm';
 import { useResource } from '../../hooks/useResource';

@@ -2,28 +2,13 @@ import { useFocusEffect } from '@react-navigation/native';
 import { countryName, SELLER_STATUS_LABELS, type SellerStatus } from '@vintage-parts/contract';
 import { useCallback } from 'react';
 import { SANDBOX_NOTE } from '../../components/auth/AuthLayout';
-import {
-    Button,
-    Card,
-    Column,
-    Divider,
-    ErrorNotice,
-    Inline,
-    Notice,
-    openOutside,
-    Row,
-    Screen,
-    Section,
-    StatusChip,
-    Text
-} from '../../components/kit';
+import { Card, Column, Divider, Inline, Notice, Row, Screen, Section, StatusChip, Text } from '../../components/kit';
+import { LeavingButtons } from '../../components/profile/LeavingButtons';
 import type { Tone } from '../../constants/theme';
-import { useConfirm, useToast } from '../../contexts/feedback';
 import { useSession, useUser } from '../../contexts/SessionContext';
-import { useCommand } from '../../hooks/useCommand';
 import { useMarketplace } from '../../hooks/useMarketplace';
 import type { TabProps } from '../../navigation/types';
-import { account } from '../../services/accounts';
+import { openOutside } from '../../services/outside';
 
 const SELLER_TONES: Record<SellerStatus, Tone> = {
     none: 'neutral',
@@ -34,28 +19,10 @@ const SELLER_TONES: Record<SellerStatus, Tone> = {
 
 export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
     const user = useUser();
-    const { refresh, signOut } = useSession();
+    const { refresh } = useSession();
     const { info } = useMarketplace();
-    const confirm = useConfirm();
-    const toast = useToast();
-    useFocusEffect(useCallback(() => void refresh(), [refresh]));
 
-    const deletion = useCommand(async () => {
-        const message =
-            'Your listings, addresses and documents are removed for good. Past orders stay, without your name. This cannot be undone.';
-        if (
-            !(await confirm({
-                title: 'Delete your account?',
-                message,
-                confirmLabel: 'Delete my account',
-                destructive: true
-            }))
-        )
-            return;
-        await account.remove();
-        await signOut();
-        toast('Your account has been deleted');
-    });
+    useFocusEffect(useCallback(() => void refresh(), [refresh]));
 
     const status = user.seller_status;
     const support = info?.support_email;
@@ -63,7 +30,7 @@ export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
     return (
         <Screen>
             <Column gap="xs">
-                <Text role="heading" aria-level={2} variant="display">
+                <Text role="heading" aria-level={2} variant="title">
                     {user.display_name}
                 </Text>
                 <Text color="muted">{user.email}</Text>
@@ -140,9 +107,7 @@ export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
                 </Card>
             )}
             {inSandbox && <Notice icon="flask" message={SANDBOX_NOTE} />}
-            <Button label="Sign out" variant="secondary" onPress={signOut} />
-            <ErrorNotice error={deletion.error} onRetry={deletion.run} />
-            <Button label="Delete account" variant="danger" needsServer busy={deletion.busy} onPress={deletion.run} />
+            <LeavingButtons />
         </Screen>
     );
 }

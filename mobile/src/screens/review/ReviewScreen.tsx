@@ -1,4 +1,4 @@
-import { type Queue, type QueueCounts } from '@vintage-parts/contract';
+import type { Queue, QueueCounts } from '@vintage-parts/contract';
 import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, IconButton, List, Screen, Text } from '../../components/kit';
@@ -27,8 +27,11 @@ function describeWait(counts: QueueCounts | undefined, queue: Queue) {
 export function ReviewScreen({ navigation, route }: TabProps<'Review'>) {
     const wide = useIsWide();
     const { counts, reload: reloadCounts } = useQueueCounts();
-    const [startingQueue] = useState(() => BY_URGENCY.find((name) => counts?.queues[name].count) ?? 'applications');
-    const queue = BY_URGENCY.find((name) => name === route.params?.queue) ?? startingQueue;
+    // It opens on the most urgent queue that has work, once the counts are known, and does not follow them afterwards.
+    const [startingQueue, setStartingQueue] = useState<Queue>();
+    if (counts && !startingQueue)
+        setStartingQueue(BY_URGENCY.find((name) => counts.queues[name].count) ?? 'applications');
+    const queue = BY_URGENCY.find((name) => name === route.params?.queue) ?? startingQueue ?? 'applications';
     const list = usePagedList(`queue ${queue}`, (cursor) => review.queue(queue, cursor), { pollMs: POLL_MS });
 
     // The open case stays put when the queue reloads. Only a tap, a decision or a change of queue moves it.

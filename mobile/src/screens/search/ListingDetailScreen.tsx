@@ -87,7 +87,8 @@ export function ListingDetailScreen({ navigation, route }: ScreenProps<'ListingD
                     <Section title="Cost">
                         <CostCard listing={detail} />
                         <Notice
-                            tone="brand"
+                            tone="success"
+                            icon="shield-checkmark"
                             title="Protected by escrow"
                             message={`The part and its packing are checked before shipping. Your money is held until it arrives, for at most ${ORDER_HOURS.inEscrow / 24} days.`}
                         />

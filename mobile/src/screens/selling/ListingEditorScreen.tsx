@@ -72,7 +72,7 @@ function Editor({ listing }: { listing?: Listing }) {
                     icon="time"
                     title="Unsaved changes"
                     message="This device kept what you entered last time."
-                    action={{ label: 'Discard changes', variant: 'danger', onPress: () => void discard() }}
+                    action={{ label: 'Discard changes', variant: 'danger', onPress: discard }}
                 />
             )}
             <ListingFields editor={editor} />

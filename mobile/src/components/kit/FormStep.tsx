@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
-import { Card, Column, Inline, Text } from '../kit';
+import { Card } from './Card';
+import { Column, Inline } from './Layout';
+import { Text } from './Text';
 
 interface Props {
     number: number;

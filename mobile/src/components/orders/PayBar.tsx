@@ -1,0 +1,27 @@
+import { approximateMoney, formatMoney } from '@vintage-parts/contract';
+import type { Checkout } from '../../hooks/useCheckout';
+import { useMarketplace } from '../../hooks/useMarketplace';
+import { ErrorNotice, PriceBar } from '../kit';
+
+export function PayBar({ checkout: { address, quote, updating, place } }: { checkout: Checkout }) {
+    const { rates, ownCurrency } = useMarketplace();
+    const pay = () => quote && place.run(quote);
+    const about = quote && approximateMoney(quote.total_cents, quote.currency, ownCurrency, rates);
+    return (
+        <>
+            <ErrorNotice error={place.error} onRetry={pay} />
+            <PriceBar
+                amount={quote && formatMoney(quote.total_cents, quote.currency)}
+                note={about ?? 'with shipping and fee'}
+                action={{
+                    label: 'Pay',
+                    icon: 'lock-closed',
+                    needsServer: true,
+                    busy: updating || place.busy,
+                    disabled: address ? !quote : 'Save an address to see the total.',
+                    onPress: pay
+                }}
+            />
+        </>
+    );
+}
