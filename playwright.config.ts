@@ -1,21 +1,31 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
+import { findChromium } from './scripts/lib/programs.cjs';
 
-const chromiumOnPath = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)))
-    .find((path) => existsSync(path));
+// A full Chromium starts two more renderers in every context for its address bar, even when headless. This switch
+// replaces Playwright's own, so the second group repeats what matters here from that.
+const UNWANTED_FEATURES = [
+    ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'],
+    ...[
+        'PaintHolding',
+        'HttpsUpgrades',
+        'MediaRouter',
+        'OptimizationHints',
+        'NetworkTimeServiceQuerying',
+        'PreconnectToSearch',
+        'AimEnabled',
+        'AvoidUnnecessaryBeforeUnloadCheckSync'
+    ]
+].join();
 
 export default defineConfig({
     testDir: 'tests/browser',
     testMatch: '*.spec.ts',
     workers: 2,
+    fullyParallel: true,
     timeout: 90_000,
     expect: { timeout: 15_000 },
     forbidOnly: Boolean(process.env.CI),
-    // A test that needs its second try is reported as flaky.
-    retries: process.env.CI ? 1 : 0,
+
     reporter: 'list',
     use: {
         viewport: { width: 390, height: 844 },
@@ -25,8 +35,8 @@ export default defineConfig({
         screenshot: 'only-on-failure',
         permissions: ['camera'],
         launchOptions: {
-            executablePath: process.env.CHROMIUM_PATH ?? chromiumOnPath,
-            args: ['--use-fake-device-for-media-stream']
+            executablePath: findChromium(),
+            args: ['--use-fake-device-for-media-stream', '--disable-gpu', `--disable-features=${UNWANTED_FEATURES}`]
         }
     }
 });

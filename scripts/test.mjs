@@ -1,5 +1,5 @@
 import { hasPostgres, withPostgres } from './lib/postgres.mjs';
-import { findProgram, run } from './lib/run.mjs';
+import { findChromium, run } from './lib/run.mjs';
 import { build, install } from './lib/set-up.mjs';
 
 const skipped = [];
@@ -28,8 +28,7 @@ const SUITES = {
         });
     },
     browser() {
-        const chromium = process.env.CHROMIUM_PATH ?? findProgram(['chromium', 'chromium-browser', 'google-chrome']);
-        if (chromium) return run('playwright', ['test'], { env: { CHROMIUM_PATH: chromium } });
+        if (findChromium()) return run('playwright', ['test']);
         skip('the browser suites', 'Set CHROMIUM_PATH, or on Debian: apt-get install chromium');
     }
 };

@@ -5,6 +5,8 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSy
 import { delimiter, dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
+export { findChromium, findProgram } from './programs.cjs';
+
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
 const PATH = join(ROOT, 'node_modules', '.bin') + delimiter + process.env.PATH;
@@ -20,11 +22,6 @@ export async function run(program, args, { env, cwd = '.' } = {}) {
     });
     const [code] = await once(child, 'exit');
     if (code !== 0) throw new Error(`${program} ${args.join(' ')} failed`);
-}
-
-export function findProgram(names, moreFolders = []) {
-    const folders = [...moreFolders, ...process.env.PATH.split(delimiter)];
-    return folders.flatMap((folder) => names.map((name) => join(folder, name))).find((path) => existsSync(path));
 }
 
 function digest(inputs) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { signInLink } from '../support/sign-in-link';
 import { expect, test } from './fixtures';
 
-test('Acceptance 1: Empty app', async ({ openAs }) => {
+test('Acceptance check 1: Empty app', async ({ openAs }) => {
     const app = await openAs(null);
     await app.sees(/no real money moves/);
     await app.isAccessible();

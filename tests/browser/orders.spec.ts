@@ -36,6 +36,19 @@ test('Acceptance check 11: Sold-out race', async ({ market, openAs }) => {
     await expect.poll(async () => (await stage.order(buyers[loser], orders[loser])).status).toBe('cancelled');
 });
 
+test('Acceptance check 8: Check rejection, from the reviewer’s screen', async ({ market, openAs }) => {
+    const { seller, order } = await market.order('check_submitted');
+    const reviewer = await openAs(await market.reviewer(), `/review/checks/${order.check.id}`);
+    await reviewer.tap('Reject');
+    await reviewer.type('Reason', 'The fins touch the lid.');
+    await reviewer.tap('Reject');
+    await reviewer.sees('Rejected');
+
+    const app = await openAs(seller, `/orders/${order.id}`);
+    for (const text of ['Check rejected', 'The fins touch the lid.']) await app.sees(text);
+    await expect(app.control('Resubmit the check')).toBeEnabled();
+});
+
 test('a buyer is told when someone is still paying for the last one', async ({ market, openAs }) => {
     const stage = backstage(market);
     const { buyer, listing } = await stage.partOnSale();
