@@ -1,8 +1,9 @@
 import { toTimestamp } from '@vintage-parts/contract';
 import { Kysely, PostgresDialect } from 'kysely';
-import { Pool, TypeOverrides, types } from 'pg';
+import { TypeOverrides, types } from 'pg';
 import type { Logger } from 'pino';
 import type { Tables } from './tables';
+import { thriftyPool } from './thrifty-pool';
 
 export type Database = Kysely<Tables>;
 
@@ -16,18 +17,19 @@ export const COLUMN_PARSERS: Record<number, (text: string) => unknown> = {
 export function connectDatabase(url: string, log: Logger, poolSize = 10): Database {
     const parsers = new TypeOverrides();
     for (const [type, parse] of Object.entries(COLUMN_PARSERS)) parsers.setTypeParser(Number(type), parse);
-    const pool = new Pool({
+    const config = {
         connectionString: url,
         max: poolSize,
         types: parsers,
         connectionTimeoutMillis: 10_000,
+        // Otherwise a query to a host that vanished would wait for good.
+        keepAlive: true,
+        keepAliveInitialDelayMillis: 30_000,
+        // A new connection is slow until it has its plans and caches.
+        idleTimeoutMillis: 240_000,
         // Compiling a query takes longer than running any of ours.
         options: '-c jit=off -c TimeZone=UTC'
-    });
-    // Unheard, a dropped connection would end the process. The pool opens a new one for the next query.
-    pool.on('error', () => undefined);
-    pool.on('connect', (client) =>
-        client.on('error', ({ message }) => log.warn(`Database connection lost: ${message}`))
-    );
+    };
+    const pool = thriftyPool(config, ({ message }) => log.warn(`Database connection lost: ${message}`));
     return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 }

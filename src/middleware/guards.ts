@@ -4,12 +4,12 @@ import { Refusal, type Context } from '../services/kernel';
 import { readOrder, requireParty } from '../services/orders';
 import { assertApprovedSeller } from '../services/sellers';
 
-/** Who may make a call. Guards run before any field is looked at. */
+/** Who may make a call. A guard's refusal comes before any fault in a field. */
 export interface Guard<Who> {
     /** Shown in the API reference. Null when no token is needed. */
     audience: string | null;
     admit(actor: Actor | null): Who;
-    /** A further check that needs the record in the path. */
+    /** The service's own check of the record in the path, for a call whose fields keep it from reaching the service. */
     admitTo?(ctx: Context, actor: Who, params: Record<string, string>): Promise<unknown>;
 }
 

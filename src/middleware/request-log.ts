@@ -9,7 +9,7 @@ export const requestLog =
     (request, response, next) => {
         const [request_id, started, { method, path }] = [crypto.randomUUID(), performance.now(), request];
         response.setHeader(REQUEST_ID_HEADER, request_id);
-        response.on('finish', () => {
+        response.on('close', () => {
             const ms = Math.round(performance.now() - started);
             log.info({ request_id, method, path, status: response.statusCode, ms }, 'Request');
         });

@@ -3,7 +3,7 @@ import type { Request, RequestHandler, Response } from 'express';
 import type { z } from 'zod';
 import type { Guard } from '../middleware/guards';
 import type { Limit } from '../middleware/rate-limits';
-import { invalid, notFound, type Context } from '../services/kernel';
+import { invalid, JsonText, notFound, type Context } from '../services/kernel';
 import { id } from './fields';
 
 interface Options<C extends Call> {
@@ -69,12 +69,19 @@ function parseParams(params: Request['params']): Record<string, string> {
     return Object.fromEntries(entries);
 }
 
+function sendJson(response: Response, reply: unknown): void {
+    response.setHeader('Content-Type', 'application/json; charset=utf-8');
+    response.send(Buffer.from(reply instanceof JsonText ? reply.text : JSON.stringify(reply)));
+}
+
 /** Declares a call of the contract: who may make it, the shape of its input, and the service that answers. */
 export function route<C extends Call, Who>(
     call: C,
     guard: Guard<Who>,
     options: Options<C>,
-    handle: (incoming: Incoming<C, Who>) => Promise<ReplyOf<C> extends null ? unknown : ReplyOf<C>>
+    handle: (
+        incoming: Incoming<C, Who>
+    ) => Promise<ReplyOf<C> extends null ? unknown : ReplyOf<C> | JsonText<ReplyOf<C>>>
 ): Route {
     return {
         call,
@@ -82,15 +89,20 @@ export function route<C extends Call, Who>(
         options,
         async respond(ctx, actor, request, response) {
             const params = parseParams(request.params) as Record<ParamOf<C>, string>;
-            await guard.admitTo?.(ctx, actor as Who, params);
-            // A form sends an empty field as an empty parameter.
-            const given = Object.entries(request.query).filter(([, value]) => value !== '');
-            const query = parse(options.query, Object.fromEntries(given));
-            const body = parse(options.body, request.body ?? {});
+            let query, body;
+            try {
+                // A form sends an empty field as an empty parameter.
+                const given = Object.entries(request.query).filter(([, value]) => value !== '');
+                query = parse(options.query, Object.fromEntries(given));
+                body = parse(options.body, request.body ?? {});
+            } catch (error) {
+                await guard.admitTo?.(ctx, actor as Who, params);
+                throw error;
+            }
             const reply = (await handle({ ctx, actor: actor as Who, params, query, body, request })) as ReplyOf<C>;
             const status = typeof options.status === 'function' ? options.status(reply) : options.status;
             if (reply === undefined) response.status(status ?? 204).end();
-            else response.status(status ?? 200).json(reply);
+            else sendJson(response.status(status ?? 200), reply);
         }
     };
 }

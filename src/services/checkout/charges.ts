@@ -1,7 +1,7 @@
 import { hoursAfter } from '@vintage-parts/contract';
 import { withOrder } from '../escrow';
-import type { Context, Tx } from '../kernel';
-import { askGateway, postEntries, recordAnswer, returnToBuyer, type Answer, type Instruction } from '../ledger';
+import { writeTogether, type Context, type Tx } from '../kernel';
+import { askGateway, ledgerEntries, recordAnswer, returnToBuyer, type Answer, type Instruction } from '../ledger';
 import { freeReservation } from '../listings';
 import { notify } from '../notifications';
 import { lateChargeNotice, saveOrder, takeStep, type OrderRow } from '../orders';
@@ -11,8 +11,8 @@ const WATCH_HOURS = 30 * 24;
 
 async function refundLateCharge(tx: Tx, cancelled: OrderRow, payment_ref: string): Promise<OrderRow> {
     const order = await saveOrder(tx, cancelled, { payment_ref, escrow: 'returned' });
-    await postEntries(tx, order, ['charge']);
-    await returnToBuyer(tx, order);
+    await ledgerEntries(tx, order, ['charge']).execute();
+    await writeTogether(tx, returnToBuyer(tx, order));
     await notify(tx, [lateChargeNotice(order)]);
     return order;
 }

@@ -2,10 +2,10 @@ import { fieldErrors, requiredText, type Order } from '@vintage-parts/contract';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Account } from '../accounts';
 import { withOrder } from '../escrow';
-import { assertValid, Refusal, type Context, type Tx } from '../kernel';
-import { isLeased, latestCharge, lease, saveInstruction, type Instruction } from '../ledger';
+import { assertValid, Refusal, writeTogether, type Context, type Tx } from '../kernel';
+import { isLeased, latestCharge, lease, newInstruction, type Instruction } from '../ledger';
 import { reserveStock } from '../listings';
-import { assertStep, requireParty, saveOrder, toOrder, type OrderRow } from '../orders';
+import { assertStep, changeOrder, requireParty, toOrder, type OrderRow } from '../orders';
 import { workCharge } from './charges';
 
 const PATIENCE_MS = 8000;
@@ -37,11 +37,11 @@ async function rejoinCharge(tx: Tx, order: OrderRow): Promise<Move> {
 /** Reserves the stock and saves the charge. The gateway is called only after this has committed. */
 async function startCharge(tx: Tx, order: OrderRow, token: string): Promise<Move> {
     if (!(await reserveStock(tx, order))) return { to: 'wait for a rival' };
-    await saveOrder(tx, order, { reserving: true });
-    return {
-        to: 'charge',
-        charge: await saveInstruction(tx, order, 'charge', { ...lease(tx), attempts: 1, target: token })
-    };
+    const [charge] = await writeTogether<Instruction>(tx, [
+        changeOrder(tx, order, { reserving: true }).write,
+        newInstruction(tx, order, 'charge', { ...lease(tx), attempts: 1, target: token }).returningAll()
+    ]);
+    return { to: 'charge', charge: charge as Instruction };
 }
 
 async function report(ctx: Context, order: OrderRow): Promise<Order> {

@@ -22,25 +22,30 @@ export interface DueRows<Table extends WorkTable> {
 
 const AT_ONCE = 8;
 
-async function claim<Table extends WorkTable>(ctx: Context, rows: DueRows<Table>): Promise<Row<Table> | undefined> {
+/** Takes up to `most` due rows and moves their due time on, so that no other process takes them. */
+export async function claimDueRows<Table extends WorkTable>(
+    ctx: Context,
+    rows: DueRows<Table>,
+    most = AT_ONCE
+): Promise<Row<Table>[]> {
+    if (ctx.stopping.aborted) return [];
     const [table, due, now] = [sql.table(rows.table), sql.ref(rows.dueColumn), ctx.clock.now()];
     const claimed = await sql<Row<Table>>`
         update ${table} set ${due} = ${secondsAfter(now, rows.leaseSeconds)} ${rows.onClaim ? sql`, ${rows.onClaim}` : sql``}
-        where id = (select id from ${table} where ${due} <= ${now} order by ${due} limit 1 for no key update skip locked)
+        where id = any(array(
+            select id from ${table} where ${due} <= ${now} order by ${due} limit ${sql.lit(most)} for no key update skip locked
+        ))
         returning *`.execute(ctx.db);
-    return claimed.rows[0];
+    return claimed.rows;
 }
 
-/**
- * Works through the rows that are due. Claiming a row moves its due time on, so no other process takes it, and one
- * whose work fails or hangs is tried again later without holding up the rest.
- */
+/** Works through the rows that are due. One whose work fails or hangs is tried again later, and holds up no other. */
 export async function workDueRows<Table extends WorkTable>(
     ctx: Context,
     rows: DueRows<Table>,
     work: (row: Row<Table>) => Promise<unknown>
 ): Promise<void> {
-    const next = () => (ctx.stopping.aborted ? undefined : claim(ctx, rows));
+    const next = async () => (await claimDueRows(ctx, rows, 1))[0];
     const worker = async (first?: Row<Table>) => {
         for (let row = first ?? (await next()); row; row = await next()) {
             const { id } = row as { id: string };

@@ -4,3 +4,4 @@ export * from './due-work';
 export * from './errors';
 export * from './paging';
 export * from './html';
+export * from './json-text';

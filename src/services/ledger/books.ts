@@ -8,13 +8,13 @@ import type { Instruction } from './instructions';
 
 type Step = Pick<Instruction, 'id' | 'kind' | 'status' | 'amount_cents'>;
 
-interface Account extends Row<'orders'> {
+interface BookedOrder extends Row<'orders'> {
     entries: Pick<Row<'ledger_entries'>, 'kind' | 'amount_cents' | 'currency'>[];
     instructions: Step[];
 }
 
 /** The entries that an order's state calls for, worked out apart from the code that posts them. */
-function expectedEntries(order: Account): Movement[] {
+function expectedEntries(order: BookedOrder): Movement[] {
     const sent = (kind: 'refund' | 'payout') =>
         order.instructions.some((step) => step.kind === kind && step.status === 'succeeded');
     const returned = order.escrow === 'returned';
@@ -33,7 +33,7 @@ function expectedEntries(order: Account): Movement[] {
     return (Object.keys(called) as Movement[]).filter((kind) => called[kind] && MOVEMENTS[kind].amount(order) > 0);
 }
 
-function ledgerFaults(order: Account, now: string): string[] {
+function ledgerFaults(order: BookedOrder, now: string): string[] {
     const expected = expectedEntries(order).map((kind) => `${kind} ${MOVEMENTS[kind].amount(order)} ${order.currency}`);
     const posted = order.entries.map(({ kind, amount_cents, currency }) => `${kind} ${amount_cents} ${currency}`);
     const has = (kind: Step['kind'], ...statuses: Step['status'][]) =>
@@ -50,7 +50,7 @@ function ledgerFaults(order: Account, now: string): string[] {
     ].filter((fault) => fault !== false);
 }
 
-async function gatewayFault({ gateway }: Context, order: Account, step: Step): Promise<string | false> {
+async function gatewayFault({ gateway }: Context, order: BookedOrder, step: Step): Promise<string | false> {
     if (step.status === 'pending' || step.status === 'needs_payout_details') return false;
     const theirs = await withinDeadline(gateway.lookUp(step.id));
     const moved = theirs?.status === 'succeeded' ? `${theirs.amountCents} ${theirs.currency}` : 'nothing';
@@ -58,7 +58,7 @@ async function gatewayFault({ gateway }: Context, order: Account, step: Step): P
     return moved !== ours && `for its ${step.kind} the gateway moved ${moved}, and we recorded ${ours}`;
 }
 
-const readAccounts = ({ db }: Reader, afterSeq: number): Promise<Account[]> =>
+const readBookedOrders = ({ db }: Reader, afterSeq: number): Promise<BookedOrder[]> =>
     db
         .selectFrom('orders')
         .selectAll()
@@ -82,15 +82,15 @@ const readAccounts = ({ db }: Reader, afterSeq: number): Promise<Account[]> =>
 /** Checks every order against the ledger and the gateway, and returns a sentence for each mismatch. */
 export async function findMismatches(ctx: Context): Promise<string[]> {
     const mismatches: string[] = [];
-    const check = async (order: Account) => {
+    const check = async (order: BookedOrder) => {
         const atGateway = await Promise.all(order.instructions.map((step) => gatewayFault(ctx, order, step)));
         const faults = [...ledgerFaults(order, ctx.clock.now()), ...atGateway.filter(Boolean)];
         mismatches.push(...faults.map((fault) => `Order ${order.id}: ${fault}.`));
     };
     for (
-        let orders = await readAccounts(ctx, 0);
+        let orders = await readBookedOrders(ctx, 0);
         orders.length;
-        orders = await readAccounts(ctx, orders.at(-1)?.seq ?? 0)
+        orders = await readBookedOrders(ctx, orders.at(-1)?.seq ?? 0)
     ) {
         await Promise.all(orders.map(check));
     }

@@ -31,7 +31,7 @@ export const MOVEMENTS = {
 
 export type Movement = keyof typeof MOVEMENTS;
 
-export async function postEntries(tx: Tx, order: PricedOrder, kinds: Movement[]): Promise<void> {
+export function ledgerEntries(tx: Tx, order: PricedOrder, kinds: Movement[]) {
     const entries = kinds.map((kind) => ({
         order_id: order.id,
         kind,
@@ -41,8 +41,5 @@ export async function postEntries(tx: Tx, order: PricedOrder, kinds: Movement[])
         currency: order.currency,
         created_at: tx.now
     }));
-    await tx.db
-        .insertInto('ledger_entries')
-        .values(entries.filter((entry) => entry.amount_cents > 0))
-        .execute();
+    return tx.db.insertInto('ledger_entries').values(entries.filter((entry) => entry.amount_cents > 0));
 }

@@ -19,28 +19,24 @@ export const lease = (tx: Tx) => ({ leased: true, due_at: secondsAfter(tx.now, L
 export const isLeased = (instruction: Instruction, now: string): boolean =>
     instruction.leased && (instruction.due_at ?? now) > now;
 
-/** Saves what the gateway will be asked to do, before it is asked. */
-export function saveInstruction(
+/** What the gateway will be asked to do. It is saved before the gateway is asked. */
+export function newInstruction(
     tx: Tx,
     order: PricedOrder,
     kind: Instruction['kind'],
     fields: Partial<Insertable<Tables['gateway_instructions']>> = {}
-): Promise<Instruction> {
-    return tx.db
-        .insertInto('gateway_instructions')
-        .values({
-            order_id: order.id,
-            kind,
-            user_id: kind === 'payout' ? order.seller_id : order.buyer_id,
-            amount_cents: MOVEMENTS[kind].amount(order),
-            currency: order.currency,
-            status: 'pending',
-            due_at: tx.now,
-            created_at: tx.now,
-            ...fields
-        })
-        .returningAll()
-        .executeTakeFirstOrThrow();
+) {
+    return tx.db.insertInto('gateway_instructions').values({
+        order_id: order.id,
+        kind,
+        user_id: kind === 'payout' ? order.seller_id : order.buyer_id,
+        amount_cents: MOVEMENTS[kind].amount(order),
+        currency: order.currency,
+        status: 'pending',
+        due_at: tx.now,
+        created_at: tx.now,
+        ...fields
+    });
 }
 
 export const workDueInstructions = (ctx: Context, work: (instruction: Instruction) => Promise<unknown>) =>

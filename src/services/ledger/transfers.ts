@@ -2,29 +2,32 @@ import { hoursAfter } from '@vintage-parts/contract';
 import { sql } from 'kysely';
 import { SetupError } from '../../config/setup-error';
 import { lockUser } from '../accounts';
-import { transact, type Context, type Reader, type Tx } from '../kernel';
-import { postEntries, type PricedOrder } from './entries';
-import { askGateway, lease, recordAnswer, saveInstruction, type Instruction } from './instructions';
+import { transact, type Context, type Reader, type Tx, type Write } from '../kernel';
+import { ledgerEntries, type PricedOrder } from './entries';
+import { askGateway, lease, recordAnswer, newInstruction, type Instruction } from './instructions';
 
 type PaidOrder = PricedOrder & { payment_ref: string | null; tracking_number: string | null };
 
-export async function releaseToSeller(tx: Tx, order: PaidOrder): Promise<void> {
-    await postEntries(tx, order, ['release', 'seller_share', 'forwarder_share', 'fee']);
-    await saveInstruction(tx, order, 'payout');
-}
+export const releaseToSeller = (tx: Tx, order: PaidOrder): Write[] => [
+    ledgerEntries(tx, order, ['release', 'seller_share', 'forwarder_share', 'fee']),
+    newInstruction(tx, order, 'payout')
+];
 
 /** The buyer gets the whole total back. Once the order has shipped, the platform bears the forwarder's share. */
-export async function returnToBuyer(tx: Tx, order: PaidOrder): Promise<void> {
-    await postEntries(tx, order, order.tracking_number ? ['return', 'shipping_expense'] : ['return']);
-    await saveInstruction(tx, order, 'refund', { target: order.payment_ref });
-}
+export const returnToBuyer = (tx: Tx, order: PaidOrder): Write[] => [
+    ledgerEntries(tx, order, order.tracking_number ? ['return', 'shipping_expense'] : ['return']),
+    newInstruction(tx, order, 'refund', { target: order.payment_ref })
+];
 
 /** Pays a seller from the platform's own account, which only the operator may set going. */
-export async function compensateSeller(tx: Tx, order: PaidOrder): Promise<void> {
-    await postEntries(tx, order, ['compensation']);
-    const failure = 'The dispute was decided for the seller after the buyer had been refunded.';
-    await saveInstruction(tx, order, 'payout', { status: 'needs_operator', due_at: null, failure });
-}
+export const compensateSeller = (tx: Tx, order: PaidOrder): Write[] => [
+    ledgerEntries(tx, order, ['compensation']),
+    newInstruction(tx, order, 'payout', {
+        status: 'needs_operator',
+        due_at: null,
+        failure: 'The dispute was decided for the seller after the buyer had been refunded.'
+    })
+];
 
 const orderOf = ({ db }: Reader, id: string) =>
     db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
@@ -51,7 +54,7 @@ export async function workTransfer(ctx: Context, claimed: Instruction): Promise<
     const answer = await askGateway(ctx, transfer);
     await transact(ctx, async (tx) => {
         if ((await recordAnswer(tx, transfer, answer, 600)) && answer.status === 'succeeded') {
-            await postEntries(tx, await orderOf(tx, transfer.order_id), [transfer.kind]);
+            await ledgerEntries(tx, await orderOf(tx, transfer.order_id), [transfer.kind]).execute();
         }
     });
 }
@@ -110,11 +113,13 @@ export async function retryTransfers(ctx: Context, orderId: string): Promise<Ins
         if (!waiting.length) throw new SetupError(`Order ${orderId} has no refund or payout waiting for the operator.`);
         const order = await orderOf(tx, orderId);
         const retry = ({ kind }: Pick<Instruction, 'kind'>) =>
-            saveInstruction(tx, order, kind, {
+            newInstruction(tx, order, kind, {
                 ...lease(tx),
                 attempts: 1,
                 target: kind === 'refund' ? order.payment_ref : null
-            });
+            })
+                .returningAll()
+                .executeTakeFirstOrThrow();
         return Promise.all(waiting.map(retry));
     });
     for (const retry of retries) await workTransfer(ctx, retry);

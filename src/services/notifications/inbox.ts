@@ -1,5 +1,6 @@
 import type { Notification, NotificationKind, Page, PageQuery } from '@vintage-parts/contract';
-import { newestFirst, notFound, type Reader, type Tx } from '../kernel';
+import { sql } from 'kysely';
+import { newestFirst, notFound, writeTogether, type Reader, type Tx, type Write } from '../kernel';
 
 export interface Notice {
     user_id: string;
@@ -12,24 +13,24 @@ export interface Notice {
     email?: boolean;
 }
 
-export async function notify(tx: Tx, notices: Notice[]): Promise<void> {
-    if (!notices.length) return;
+export function noticeWrites(tx: Tx, notices: Notice[]): Write[] {
     const rows = notices.map(({ email, ...notice }) => ({
         ...notice,
         mail_due_at: email ? tx.now : null,
         created_at: tx.now
     }));
-    await tx.db.insertInto('notifications').values(rows).execute();
+    return rows.length ? [tx.db.insertInto('notifications').values(rows)] : [];
 }
 
-/** Tells every reviewer but the order's own buyer and seller, in the app and by email. */
-export async function notifyReviewers(tx: Tx, parties: string[], title: string, body: string): Promise<void> {
+export async function notify(tx: Tx, notices: Notice[]): Promise<void> {
+    await writeTogether(tx, noticeWrites(tx, notices));
+}
+
+/** For every reviewer but the order's own buyer and seller, in the app and by email. */
+export async function reviewerNotices(tx: Tx, parties: string[], title: string, body: string): Promise<Notice[]> {
     const reviewers = await tx.db.selectFrom('users').select('id').where('is_reviewer', 'is', true).execute();
     const impartial = reviewers.filter(({ id }) => !parties.includes(id));
-    await notify(
-        tx,
-        impartial.map(({ id }) => ({ user_id: id, kind: 'review_needed', title, body, email: true }))
-    );
+    return impartial.map(({ id }) => ({ user_id: id, kind: 'review_needed', title, body, email: true }));
 }
 
 export function listNotifications({ db }: Reader, userId: string, page: PageQuery): Promise<Page<Notification>> {
@@ -40,12 +41,13 @@ export function listNotifications({ db }: Reader, userId: string, page: PageQuer
     return newestFirst(inbox, page);
 }
 
-const unread = ({ db }: Reader, userId: string) =>
-    db.selectFrom('notifications').select('id').where('user_id', '=', userId).where('read', '=', false);
+// Not a parameter, so that a kept plan can use the index of unread rows.
+const UNREAD = sql<boolean>`not read`;
 
 /** Counts no further than 100, since a badge shows "99+". */
-export async function countUnread(ctx: Reader, userId: string): Promise<number> {
-    return (await unread(ctx, userId).limit(100).execute()).length;
+export async function countUnread({ db }: Reader, userId: string): Promise<number> {
+    const unread = db.selectFrom('notifications').select('seq').where('user_id', '=', userId).where(UNREAD);
+    return (await unread.limit(100).execute()).length;
 }
 
 export async function markReadThrough(ctx: Reader, userId: string, id: string): Promise<void> {
@@ -58,6 +60,8 @@ export async function markReadThrough(ctx: Reader, userId: string, id: string): 
     await ctx.db
         .updateTable('notifications')
         .set({ read: true })
-        .where('id', 'in', unread(ctx, userId).where('seq', '<=', newest.seq))
+        .where('user_id', '=', userId)
+        .where(UNREAD)
+        .where('seq', '<=', newest.seq)
         .execute();
 }

@@ -1,5 +1,7 @@
+import type { Timestamp } from '@vintage-parts/contract';
+import { sql } from 'kysely';
 import type { Row } from '../../config/tables';
-import { retryTime, workDueRows, type Context } from '../kernel';
+import { claimDueRows, retryTime, type Context } from '../kernel';
 
 // About a week at one try every ten minutes. An address that fails for so long is dead; the inbox keeps the notice.
 const MAX_ATTEMPTS = 1000;
@@ -9,30 +11,41 @@ function pageFor({ kind, order_id }: Row<'notifications'>): string {
     return kind === 'review_needed' ? '/review' : '/notifications';
 }
 
-async function mail(ctx: Context, notice: Row<'notifications'>): Promise<void> {
-    const { db, mailer, settings } = ctx;
-    const { email } = await db
-        .selectFrom('users')
-        .select('email')
-        .where('id', '=', notice.user_id)
-        .executeTakeFirstOrThrow();
-    const attempts = notice.mail_attempts + 1;
-    let retryAt = null;
+/** Sends one notice, and returns when to try it again, or null if there is no need. */
+async function mail(ctx: Context, notice: Row<'notifications'>, to?: string | null): Promise<Timestamp | null> {
+    const text = `${notice.body}\n\n${ctx.settings.publicUrl}${pageFor(notice)}\n`;
     try {
-        const text = `${notice.body}\n\n${settings.publicUrl}${pageFor(notice)}\n`;
-        if (email) await mailer.send({ to: email, subject: notice.title, text });
+        if (to) await ctx.mailer.send({ to, subject: notice.title, text });
+        return null;
     } catch (err) {
         ctx.log.warn({ err, id: notice.id }, 'Mail could not be sent');
-        if (attempts < MAX_ATTEMPTS) retryAt = retryTime(ctx.clock.now(), attempts, 600);
+        return notice.mail_attempts < MAX_ATTEMPTS ? retryTime(ctx.clock.now(), notice.mail_attempts, 600) : null;
     }
-    await db
-        .updateTable('notifications')
-        .set({ mail_due_at: retryAt, mail_attempts: attempts })
-        .where('id', '=', notice.id)
-        .execute();
 }
 
-export const mailNotifications = (ctx: Context): Promise<void> =>
-    workDueRows(ctx, { table: 'notifications', dueColumn: 'mail_due_at', leaseSeconds: 60 }, (notice) =>
-        mail(ctx, notice)
-    );
+async function mailTogether(ctx: Context, notices: Row<'notifications'>[]): Promise<void> {
+    const users = await ctx.db
+        .selectFrom('users')
+        .select(['id', 'email'])
+        .where('id', '=', sql<string>`any(${notices.map(({ user_id }) => user_id)}::uuid[])`)
+        .execute();
+    const addresses = new Map(users.map(({ id, email }) => [id, email]));
+    const retries = await Promise.all(notices.map((notice) => mail(ctx, notice, addresses.get(notice.user_id))));
+    await sql`
+        update notifications set mail_due_at = tried.retry_at
+        from unnest(${notices.map(({ id }) => id)}::uuid[], ${retries}::timestamptz[]) tried (id, retry_at)
+        where notifications.id = tried.id`.execute(ctx.db);
+}
+
+export async function mailNotifications(ctx: Context): Promise<void> {
+    for (;;) {
+        const notices = await claimDueRows(ctx, {
+            table: 'notifications',
+            dueColumn: 'mail_due_at',
+            leaseSeconds: 60,
+            onClaim: sql`mail_attempts = mail_attempts + 1`
+        });
+        if (!notices.length) return;
+        await mailTogether(ctx, notices);
+    }
+}

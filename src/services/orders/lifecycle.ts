@@ -8,11 +8,12 @@ import {
     type OrderStep,
     type Timestamp
 } from '@vintage-parts/contract';
-import { Refusal, type Tx } from '../kernel';
-import { compensateSeller, postEntries, releaseToSeller, returnToBuyer } from '../ledger';
+import { Refusal, writeTogether, type Tx, type Write } from '../kernel';
+import { compensateSeller, ledgerEntries, releaseToSeller, returnToBuyer } from '../ledger';
 import { freeReservation, returnStock, sellReservedStock } from '../listings';
-import { announceStep } from './notices';
-import { saveOrder, type OrderChanges, type OrderRow } from './store';
+import { noticeWrites } from '../notifications';
+import { stepNotices } from './notices';
+import { changeOrder, type OrderChanges, type OrderRow } from './store';
 
 export const isOpen = (status: OrderStatus): boolean => (OPEN_STATUSES as readonly OrderStatus[]).includes(status);
 
@@ -21,43 +22,41 @@ export function assertStep(order: OrderRow, step: OrderStep): void {
     if (reason) throw new Refusal('wrong_state', reason);
 }
 
-async function takePayment(tx: Tx, order: OrderRow): Promise<OrderChanges> {
+/** A step's changes to the order, and the ledger entries and gateway instructions that go with them. */
+interface Settlement {
+    changes?: OrderChanges;
+    money?: Write[];
+}
+
+async function takePayment(tx: Tx, order: OrderRow): Promise<Settlement> {
     await sellReservedStock(tx, order);
-    await postEntries(tx, order, ['charge']);
+    const escrow_deadline = hoursAfter(tx.now, ORDER_HOURS.inEscrow);
     return {
-        escrow: 'held',
-        reserving: false,
-        paid_at: tx.now,
-        escrow_deadline: hoursAfter(tx.now, ORDER_HOURS.inEscrow)
+        changes: { escrow: 'held', reserving: false, paid_at: tx.now, escrow_deadline },
+        money: [ledgerEntries(tx, order, ['charge'])]
     };
 }
 
-async function refund(tx: Tx, order: OrderRow): Promise<OrderChanges> {
-    if (order.escrow !== 'held') return {};
-    await returnToBuyer(tx, order);
-    return { escrow: 'returned' };
-}
+const refund = (tx: Tx, order: OrderRow): Settlement =>
+    order.escrow === 'held' ? { changes: { escrow: 'returned' }, money: returnToBuyer(tx, order) } : {};
 
-async function cancel(tx: Tx, order: OrderRow): Promise<OrderChanges> {
+async function cancel(tx: Tx, order: OrderRow): Promise<Settlement> {
     if (order.reserving) await freeReservation(tx, order);
     if (order.escrow === 'held') await returnStock(tx, order);
     if (order.status === 'check_submitted') {
         await tx.db.updateTable('shipment_checks').set({ due_at: null }).where('order_id', '=', order.id).execute();
     }
-    return { reserving: false, ...(await refund(tx, order)) };
+    const { changes, money } = refund(tx, order);
+    return { changes: { ...changes, reserving: false }, money };
 }
 
-async function complete(tx: Tx, order: OrderRow): Promise<OrderChanges> {
-    if (order.escrow === 'returned') {
-        await compensateSeller(tx, order);
-        return {};
-    }
-    await releaseToSeller(tx, order);
-    return { escrow: 'released' };
-}
+const complete = (tx: Tx, order: OrderRow): Settlement =>
+    order.escrow === 'returned'
+        ? { money: compensateSeller(tx, order) }
+        : { changes: { escrow: 'released' }, money: releaseToSeller(tx, order) };
 
 /** What a step does to money and stock. */
-async function settle(tx: Tx, order: OrderRow, step: OrderStep): Promise<OrderChanges> {
+async function settle(tx: Tx, order: OrderRow, step: OrderStep): Promise<Settlement> {
     if (step === 'return_at_deadline') return refund(tx, order);
     switch (ORDER_STEPS[step].to) {
         case 'paid_in_escrow':
@@ -86,16 +85,17 @@ export interface StepDetails {
 export async function takeStep(tx: Tx, order: OrderRow, step: OrderStep, details: StepDetails = {}): Promise<OrderRow> {
     assertStep(order, step);
     const status = ORDER_STEPS[step].to ?? order.status;
-    const saved = await saveOrder(tx, order, {
+    const { changes, money = [] } = await settle(tx, order, step);
+    const { changed, write } = changeOrder(tx, order, {
         ...details.changes,
-        ...(await settle(tx, order, step)),
+        ...changes,
         ...(!isOpen(status) && { poll_at: null }),
         status
     });
-    await tx.db
+    const history = tx.db
         .insertInto('order_history')
-        .values({ order_id: order.id, step, status, actor_id: details.actorId, at: details.at ?? tx.now })
-        .execute();
-    await announceStep(tx, saved, step, details);
-    return saved;
+        .values({ order_id: order.id, step, status, actor_id: details.actorId, at: details.at ?? tx.now });
+    const notices = noticeWrites(tx, await stepNotices(tx, changed, step, details));
+    await writeTogether(tx, [write, ...money, history, ...notices]);
+    return changed;
 }

@@ -7,7 +7,7 @@ import {
     type Timestamp
 } from '@vintage-parts/contract';
 import type { Tx } from '../kernel';
-import { notify, notifyReviewers, type Notice } from '../notifications';
+import { reviewerNotices, type Notice } from '../notifications';
 import type { OrderRow } from './store';
 
 const UTC = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeStyle: 'short', timeZone: 'UTC' });
@@ -121,23 +121,21 @@ function noticeTo(order: OrderRow, party: OrderParty, [title, body]: Words): Not
     };
 }
 
-/** Tells those whom a step concerns. Whoever took it knows already, but a buyer still gets a receipt. */
-export async function announceStep(
+/** For those whom a step concerns. Whoever took it knows already, but a buyer still gets a receipt. */
+export async function stepNotices(
     tx: Tx,
     order: OrderRow,
     step: OrderStep,
     { actorId, reason }: { actorId?: string; reason?: string | null }
-): Promise<void> {
+): Promise<Notice[]> {
     const audience = WORDINGS[step]?.(order, reason ?? '') ?? {};
     const notices = (['buyer', 'seller'] as const).flatMap((party) => {
         const words = audience[party];
         return words && (order[`${party}_id`] !== actorId || step === 'pay') ? [noticeTo(order, party, words)] : [];
     });
-    await notify(tx, notices);
-    if (audience.reviewers) {
-        const [title, body] = audience.reviewers;
-        await notifyReviewers(tx, [order.buyer_id, order.seller_id], title, `${order.listing.title}\n${body}`);
-    }
+    if (!audience.reviewers) return notices;
+    const [[title, body], parties] = [audience.reviewers, [order.buyer_id, order.seller_id]];
+    return [...notices, ...(await reviewerNotices(tx, parties, title, `${order.listing.title}\n${body}`))];
 }
 
 export function reminderNotice(order: OrderRow, party: OrderParty): Notice {

@@ -1,7 +1,5 @@
 import type { Category, PackingGuide } from '@vintage-parts/contract';
 
-export const LABEL_PHOTO = 'sealed_box';
-
 /** A check's photos are stored in this order. */
 export const CHECK_PHOTOS: PackingGuide['photos'] = [
     { key: 'front', label: 'Part, front', hint: 'Fill the frame, in good light.' },
@@ -12,7 +10,7 @@ export const CHECK_PHOTOS: PackingGuide['photos'] = [
     { key: 'bottom', label: 'Part, underside', hint: 'Rust and repairs often hide here.' },
     { key: 'part_number', label: 'Part number, close up', hint: 'If it has none, show a casting or maker’s mark.' },
     { key: 'padding', label: 'Inner padding', hint: 'The part in its open box, with the padding around it.' },
-    { key: LABEL_PHOTO, label: 'Sealed box with label', hint: 'The address must be readable.' }
+    { key: 'sealed_box', label: 'Sealed box with label', hint: 'The address must be readable.' }
 ];
 
 const POINTS: { key: string; label: string; only?: Category[] }[] = [

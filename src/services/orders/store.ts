@@ -40,16 +40,21 @@ export const lockOrder = (tx: Tx, id: string): Promise<OrderRow> =>
 export const unsentReminders = (order: OrderRow) =>
     reminderTimes(order).filter(({ at }) => at > (order.reminded_at ?? ''));
 
-/** Writes changes to a locked order, with the time at which the sweep should next look at it. */
-export async function saveOrder(tx: Tx, order: OrderRow, changes: OrderChanges): Promise<OrderRow> {
+/** A locked order after these changes, and the write that saves them with the time at which the sweep is next due. */
+export function changeOrder(tx: Tx, order: OrderRow, changes: OrderChanges) {
     const next = { ...order, ...changes };
     const timer_at = [nextTimer(next)?.at, unsentReminders(next)[0]?.at].sort()[0] ?? null;
-    await tx.db
+    const write = tx.db
         .updateTable('orders')
         .set({ ...changes, timer_at })
-        .where('id', '=', order.id)
-        .execute();
-    return { ...next, timer_at };
+        .where('id', '=', order.id);
+    return { changed: { ...next, timer_at }, write };
+}
+
+export async function saveOrder(tx: Tx, order: OrderRow, changes: OrderChanges): Promise<OrderRow> {
+    const { changed, write } = changeOrder(tx, order, changes);
+    await write.execute();
+    return changed;
 }
 
 /** The user's side of the order, if any. A seller knows nothing of an order until it is paid. */

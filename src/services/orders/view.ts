@@ -55,7 +55,7 @@ const asRecord = <Item extends { seq: number; created_at: string }>(row: Item) =
     created_at: toTimestamp(row.created_at)
 });
 
-function toCheck(ctx: Reader, row: Row<'shipment_checks'>): ShipmentCheck {
+export function toCheck(ctx: Reader, row: Row<'shipment_checks'>): ShipmentCheck {
     const { due_at, ...check } = asRecord(row);
     const photos = storedFiles(ctx, row.photo_paths).map((file, i) => ({
         ...file,
@@ -84,9 +84,10 @@ function toAttempt({ status, action_url, failure }: Instruction): PaymentAttempt
     return { state: status === 'succeeded' ? status : 'declined', decline_reason: failure };
 }
 
-function toTransfers(instructions: Instruction[]): Transfer[] {
+/** How the seller is paid is not the buyer's business. */
+function toTransfers(instructions: Instruction[], role: OrderSummary['role']): Transfer[] {
     return instructions.flatMap(({ kind, amount_cents, status }) =>
-        kind === 'charge' || status === 'failed'
+        kind === 'charge' || status === 'failed' || (kind === 'payout' && role === 'buyer')
             ? []
             : [{ kind, amount_cents, state: status === 'succeeded' ? 'sent' : status }]
     );
@@ -115,7 +116,7 @@ export async function toOrder(ctx: Reader, order: OrderRow, role: OrderSummary['
         needs_payout_details: selling && !related.has_payout_details,
         payment: charge ? toAttempt(charge) : null,
         action_url: (order.status === 'pending_payment' && charge?.action_url) || null,
-        transfers: toTransfers(related.instructions),
+        transfers: toTransfers(related.instructions, role),
         check: check ? toCheck(ctx, check) : null,
         dispute: dispute ? toDispute(ctx, order, dispute, related.statements) : null,
         rating: rating ? asRecord(rating) : null,
