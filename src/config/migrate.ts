@@ -4,6 +4,7 @@ import { randomBytes } from 'node:crypto';
 import type { Database } from './database';
 import { MARKETPLACE_SCHEMA } from './migrations/001-marketplace';
 import * as search from './migrations/002-search';
+import { PRICE_CLASS_INDEXES } from './migrations/003-price-classes';
 import { SetupError } from './setup-error';
 
 /** A migration made of SQL statements, which blank lines separate. */
@@ -13,7 +14,11 @@ export const sqlMigration = (script: string): Migration => ({
     }
 });
 
-const MIGRATIONS = { '001-marketplace': sqlMigration(MARKETPLACE_SCHEMA), '002-search': search };
+const MIGRATIONS = {
+    '001-marketplace': sqlMigration(MARKETPLACE_SCHEMA),
+    '002-search': search,
+    '003-price-classes': sqlMigration(PRICE_CLASS_INDEXES)
+};
 
 /** Kysely takes an advisory lock for this, so several processes can start at once. */
 export async function runMigrations(db: Database, table: string, migrations: Record<string, Migration>) {

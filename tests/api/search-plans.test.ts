@@ -1,9 +1,10 @@
 import { searchCriteria, searchInMemory, suffixTerm } from '@vintage-parts/contract';
 import fc from 'fast-check';
-import { Dice, generatedListing } from '../../scripts/bench/search/catalogue';
-import { addListings } from '../../scripts/bench/search/load';
-import { generatedQuery, QUERY_KINDS } from '../../scripts/bench/search/queries';
-import { axisOf, planSearch } from '../../src/services/search/plans';
+import { Dice, generatedListing } from '../bench/search/catalogue';
+import { addListings } from '../bench/search/load';
+import { generatedQuery, QUERY_KINDS } from '../bench/search/queries';
+import { axisOf } from '../../src/services/search/axes';
+import { planSearch } from '../../src/services/search/plans';
 import { drawSample } from '../../src/services/search/sample';
 import { findHits } from '../../src/services/search/statements';
 import { openSearchMarket } from '../support/search-market';
@@ -14,18 +15,24 @@ const PAGES = 4;
 /** The planner's own choices, and plans that it might make on a larger catalogue, down to the silliest. */
 function plansFor(search, sample, dice) {
     const { clauses } = search.criteria;
-    const rest = { method: 'gather' };
-    const window = () => ({ method: 'gather', until: dice.pick(sample.sorted[axisOf(search.sort)].values) });
+    const rest = { method: 'gather', byClass: dice.chance(0.5), byPrice: dice.chance(0.5) };
+    const window = () => ({
+        method: 'gather',
+        until: dice.pick(sample.values[axisOf(search.sort)]),
+        byClass: dice.chance(0.5),
+        byPrice: dice.chance(0.5)
+    });
     const forced = (...steps) => ({
         indexed: clauses.filter(() => dice.chance(0.7)),
-        boundsIndexed: dice.chance(0.5),
+        // A ceiling that listings have passed since it was guessed must lose none of them.
+        seqCeiling: dice.chance(0.7) ? sample.seqCeiling : dice.pick(sample.values.seq),
         steps
     });
     return {
         unsampled: planSearch(search, undefined),
         sampled: planSearch(search, sample),
         'sampled as if large': planSearch(search, { ...sample, weight: 60 }),
-        walk: forced({ method: 'walk', rows: Infinity }),
+        walk: forced({ method: 'walk', rows: POOL }),
         gather: forced(rest),
         'short walk': forced({ method: 'walk', rows: dice.between(1, 200) }, rest),
         windows: forced(window(), window(), rest)
@@ -70,7 +77,11 @@ test.each([1, 2])(
                     let hits;
                     for (const [name, plan] of Object.entries(plansFor(search, sample, dice))) {
                         hits = await findHits(ctx, search, plan);
-                        expect({ filters, name, ids: hits.map(({ card }) => card.id) }).toEqual({ filters, name, ids });
+                        expect({ filters, name, ids: hits.map(({ card }) => JSON.parse(card).id) }).toEqual({
+                            filters,
+                            name,
+                            ids
+                        });
                     }
                     hitsSeen += hits.length;
                     search.after = hits.at(-1);

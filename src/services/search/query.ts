@@ -7,25 +7,26 @@ import {
     type SearchResults
 } from '@vintage-parts/contract';
 import { z } from 'zod';
-import { assertValid, mapPage, pageOf, pageSize, readCursor, type Reader } from '../kernel';
+import { assertValid, jsonWithItems, pageOf, pageSize, readCursor, type JsonText, type Reader } from '../kernel';
 import { offeredCurrencies } from '../rates';
 import { corrections, endsInUnusedVariant } from './corrections';
 import { findHits, type Hit } from './statements';
 
 const CURSOR = z.tuple([z.int().min(0), z.int().min(0)]).transform(([seq, price]) => ({ seq, price }));
 
-export async function searchListings(ctx: Reader, query: SearchFilters & PageQuery): Promise<SearchResults> {
+export async function searchListings(ctx: Reader, query: SearchFilters & PageQuery): Promise<JsonText<SearchResults>> {
     assertValid(searchErrors(query, offeredCurrencies(ctx)));
     const page = { sort: query.sort ?? 'newest', after: readCursor(query, CURSOR), limit: pageSize(query) + 1 };
     const find = (filters: SearchFilters, completion: Completion) =>
         findHits(ctx, { ...page, criteria: searchCriteria(filters, ctx.exchangeRates, completion) });
-    const reply = (hits: Hit[], { q }: SearchFilters): SearchResults => ({
-        ...mapPage(
-            pageOf(hits, query, ({ seq, price }) => [seq, price]),
-            ({ card }) => card
-        ),
-        corrected_query: q === query.q ? null : (q ?? null)
-    });
+    const reply = (hits: Hit[], { q }: SearchFilters) => {
+        const { items, next_cursor } = pageOf(hits, query, ({ seq, price }) => [seq, price]);
+        const corrected_query = q === query.q ? null : (q ?? null);
+        return jsonWithItems<SearchResults>(
+            items.map(({ card }) => card),
+            { next_cursor, corrected_query }
+        );
+    };
 
     // No reading depends on the cursor, so every page of a search reads it alike.
     const [likeliest = query, ...others] = await corrections(ctx, query);

@@ -1,69 +1,94 @@
-import type { Clause, SearchCard } from '@vintage-parts/contract';
+import type { Clause } from '@vintage-parts/contract';
 import { CompiledQuery } from 'kysely';
+import { CLASSED_TERMS, IN_PRICE_CLASS } from '../../config/migrations/003-price-classes';
 import type { Reader } from '../kernel';
-import { windowClause, type Position } from './axes';
-import { axisOf, planSearch, type Plan, type Search, type Step } from './plans';
-import { currentSample, lastSeq } from './sample';
+import { priceClassOf, windowClause, type Position } from './axes';
+import { planSearch } from './plans';
+import { currentSample } from './sample';
+import { reachOf, type Gather, type Plan, type Search, type Step } from './steps';
 import { tsqueryOf } from './text-search';
 
 export interface Hit extends Position {
-    card: SearchCard;
+    /** A `SearchCard` as JSON. */
+    card: string;
 }
 
 const ORDERS = { newest: 'seq desc', price_asc: 'price, seq', price_desc: 'price desc, seq desc' };
+const LARGEST = Number.MAX_SAFE_INTEGER;
 
-const where = (conditions: string[]) => (conditions.length ? `where ${conditions.join(' and ')}` : '');
+/** Adds a parameter to the statement, and gives its placeholder. */
+type Parameter = (value: unknown) => string;
+
+/** The conditions that keep rows between the cursor and the end of the step, on the sort's own index. */
+function stretchOf(search: Search, until: number | undefined, value: Parameter): string {
+    const { sort, after } = search;
+    const { seq, price } = reachOf(search, until);
+    if (sort === 'newest') return `seq < ${value(seq.max)} and seq >= ${value(seq.min)}`;
+    const [start, end] = sort === 'price_asc' ? [price.min, price.max] : [price.max, price.min];
+    const tie = after?.price === start ? after.seq : sort === 'price_asc' ? -1 : LARGEST;
+    const onward = sort === 'price_asc' ? '>' : '<';
+    return `(price, seq) ${onward} (${value(start)}, ${value(tie)}) and ${value(end)} ${onward}= price`;
+}
+
+function gathered(search: Search, { until, byClass, byPrice }: Gather, plan: Plan, value: Parameter): string {
+    const { seq, price } = reachOf(search, until);
+    const clauses: Clause[] = [...plan.indexed, ...(byPrice ? [windowClause('price', price)] : [])];
+    const conditions = ['true'];
+    if (search.sort === 'newest' && until !== undefined) {
+        clauses.push(windowClause('seq', { min: until, max: Math.min(seq.max, plan.seqCeiling) }));
+        conditions.push(`(select max(seq) from search_index) <= ${value(plan.seqCeiling)}`);
+    }
+    // One condition for each clause lets GIN skip ahead in the longer lists.
+    const queries = clauses.map((clause) => `${value(tsqueryOf([clause]))}::tsquery`);
+    const select = (terms: string, ...others: string[]) =>
+        `select * from search_index
+        where ${[...conditions, ...others, ...queries.map((query) => `${terms} @@ ${query}`)].join(' and ')}`;
+    if (!byClass) return `${select('terms')} offset 0`;
+    // The classes are chosen by subqueries, or PostgreSQL would plan anew each time to leave the others out.
+    const [first, last] = [value(priceClassOf(price.min)), value(priceClassOf(price.max))];
+    const classes = IN_PRICE_CLASS.map((isIn, n) =>
+        select(CLASSED_TERMS, isIn, `(select ${n} between ${first} and ${last})`)
+    );
+    return `${classes.join(' union all ')} offset 0`;
+}
 
 /**
  * The inner query names the index to read, and its LIMIT or OFFSET keeps PostgreSQL from moving conditions across it.
- * Left to itself, PostgreSQL walks the whole sort index for a rare term.
+ * Left to itself, PostgreSQL walks the whole sort index for a rare term. All searches share a few dozen texts, and
+ * limits are hidden in subqueries, so that the plan that a connection keeps for each text suits any values.
  */
-function statement({ criteria, sort, after, limit }: Search, step: Step, indexed: Clause[]): CompiledQuery {
+function statement(search: Search, step: Step, plan: Plan): CompiledQuery {
+    const { criteria, sort, limit } = search;
     const values: unknown[] = [];
-    const value = (given: unknown) => `$${values.push(given)}`;
-    const meets = (clauses: Clause[]) => `terms @@ ${value(tsqueryOf(clauses))}::tsquery`;
-    const onward = sort === 'price_asc' ? '>' : '<';
-
-    const bounds: string[] = [];
-    if (criteria.price.min > 0) bounds.push(`price >= ${value(criteria.price.min)}`);
-    if (criteria.price.max < Number.MAX_SAFE_INTEGER) bounds.push(`price <= ${value(criteria.price.max)}`);
-    const stretch = sort === 'newest' ? [] : bounds.splice(0);
-    if (after && sort === 'newest') stretch.push(`seq < ${value(after.seq)}`);
-    else if (after) stretch.push(`(price, seq) ${onward} (${value(after.price)}, ${value(after.seq)})`);
-    if (step.method === 'gather' && step.until !== undefined) {
-        stretch.push(`${value(step.until)} ${onward}= ${axisOf(sort)}`);
-    }
-
-    const unchecked = criteria.clauses.filter((clause) => !indexed.includes(clause));
-    const checks = [...bounds, ...(step.method === 'gather' ? stretch : [])];
-    if (unchecked.length) checks.push(meets(unchecked));
-    if (criteria.fitment.length) checks.push(`${value(tsqueryOf(criteria.fitment))}::tsquery @@ any(fitments)`);
-
-    // One condition for each clause lets GIN skip ahead in the longer lists.
+    const value: Parameter = (given) => `$${values.push(given)}`;
+    const order = `order by ${ORDERS[sort]}`;
+    const stretch = stretchOf(search, step.method === 'gather' ? step.until : undefined, value);
     const source =
         step.method === 'walk'
-            ? `${where(stretch)} order by ${ORDERS[sort]} limit ${Math.min(step.rows, checks.length ? Infinity : limit, 1e9)}`
-            : `${where(indexed.map((clause) => meets([clause])))} offset 0`;
+            ? `select * from search_index where ${stretch} ${order} limit (select ${value(step.rows)}::bigint)`
+            : gathered(search, step, plan, value);
+
+    const meets = (clauses: Clause[], column: string) => {
+        const query = `${value(clauses.length ? tsqueryOf(clauses) : null)}::tsquery`;
+        return `(${query} is null or ${query} @@ ${column})`;
+    };
+    const unchecked = criteria.clauses.filter((clause) => step.method === 'walk' || !plan.indexed.includes(clause));
+    const checks = [
+        ...(step.method === 'gather' ? [stretch] : []),
+        `price between ${value(criteria.price.min)} and ${value(criteria.price.max)}`,
+        meets(unchecked, 'terms'),
+        meets(criteria.fitment, 'any(fitments)')
+    ];
     return CompiledQuery.raw(
-        `select seq, price, card from (select * from search_index ${source}) candidates ${where(checks)}
-        order by ${ORDERS[sort]} limit ${limit}`,
+        `select seq, price, card::text from (${source}) candidates where ${checks.join(' and ')}
+        ${order} limit (select ${value(limit)}::bigint)`,
         values
     );
 }
 
-/** The clauses that confine GIN to the step's stretch of the sort, and to the price bounds. */
-async function windowsOf(
-    ctx: Reader,
-    { criteria, sort, after }: Search,
-    plan: Plan,
-    until?: number
-): Promise<Clause[]> {
-    const { min, max } = criteria.price;
-    const bounds = plan.boundsIndexed ? [windowClause('price', min, max)] : [];
-    if (until === undefined) return bounds;
-    if (sort === 'newest') return [...bounds, windowClause('seq', after?.seq ?? (await lastSeq(ctx)), until)];
-    return [windowClause('price', after?.price ?? (sort === 'price_asc' ? min : max), until)];
-}
+/** The position after every listing with this value on the sort's axis. */
+const endOf = ({ sort }: Search, until: number): Position =>
+    sort === 'newest' ? { seq: until, price: 0 } : { price: until, seq: sort === 'price_asc' ? LARGEST : 0 };
 
 /** The first `limit` matches after `after`. Every plan gives the same ones. */
 export async function findHits(
@@ -72,12 +97,14 @@ export async function findHits(
     plan = planSearch(search, currentSample(ctx))
 ): Promise<Hit[]> {
     const hits: Hit[] = [];
+    let { after } = search;
     for (const step of plan.steps) {
-        const rest = { ...search, after: hits.at(-1) ?? search.after, limit: search.limit - hits.length };
-        const indexed =
-            step.method === 'gather' ? [...plan.indexed, ...(await windowsOf(ctx, rest, plan, step.until))] : [];
-        const { rows } = await ctx.db.executeQuery<Hit>(statement(rest, step, indexed));
+        const rest = { ...search, after, limit: search.limit - hits.length };
+        const { rows } = await ctx.db.executeQuery<Hit>(statement(rest, step, plan));
         if (hits.push(...rows) === search.limit) break;
+        // A window that gave nothing may have been closed by the ceiling, so it does not count as read.
+        if (rows.length)
+            after = step.method === 'gather' && step.until !== undefined ? endOf(search, step.until) : rows.at(-1);
     }
     return hits;
 }

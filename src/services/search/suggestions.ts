@@ -29,7 +29,7 @@ export async function suggestNames(ctx: Reader, query: SuggestionQuery): Promise
     const criteria = { ...searchCriteria({}, ctx.exchangeRates), clauses };
     const hits = await findHits(ctx, { criteria, sort: 'newest', limit: LISTINGS_READ });
 
-    const rows = hits.flatMap(({ card }) => fitmentsOf(card));
+    const rows = hits.flatMap(({ card }) => fitmentsOf(JSON.parse(card)));
     const names = commonestFirst(rows, ({ make, model }) => `${make}\n${model}`)
         .filter(([row]) => row && accepts(row))
         .flatMap((same) => same.map((row) => row[query.field]));
