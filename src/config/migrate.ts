@@ -14,7 +14,7 @@ export const sqlMigration = (script: string): Migration => ({
     }
 });
 
-const MIGRATIONS = {
+export const MIGRATIONS = {
     '001-marketplace': sqlMigration(MARKETPLACE_SCHEMA),
     '002-search': search,
     '003-price-classes': sqlMigration(PRICE_CLASS_INDEXES)

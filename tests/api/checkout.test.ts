@@ -65,6 +65,16 @@ describe('paying', () => {
         expect(await moved(order)).toEqual(['charge 12500']);
     });
 
+    test('a rival is told to wait while the last one is being paid for, and gets it after a decline', async () => {
+        const { buyer, seller, order, listing } = await unpaid();
+        const rival = await desk.market.order('pending_payment', { seller, listing });
+        const { action_url } = (await pay(buyer, order, 'sandbox_action')).body;
+        expect(refusal(await pay(rival.buyer, rival.order))).toBe('being_paid_for');
+        await answerBank(action_url, 'decline');
+        expect(await moved(rival.order)).toEqual([]);
+        expect((await pay(rival.buyer, rival.order)).body.status).toBe('paid_in_escrow');
+    });
+
     test('nothing is charged for a part that was paused or repriced', async () => {
         const { buyer, seller, order, listing } = await unpaid();
         await desk.market.call(seller, `POST /listings/${listing.id}/pause`);

@@ -106,6 +106,13 @@ describe('refunds and payouts', () => {
         expect((await read(sale)).transfers).toMatchObject([{ kind: 'refund', state: 'sent' }]);
     });
 
+    test('the seller sees their payout, and the buyer does not', async () => {
+        const sale = await desk.sale('completed');
+        const { transfers } = await desk.market.call(sale.seller, `GET /orders/${sale.order.id}`);
+        expect(transfers).toMatchObject([{ kind: 'payout', amount_cents: 10_000 }]);
+        expect((await read(sale)).transfers).toEqual([]);
+    });
+
     test('a payout that fails for good waits for the operator', async () => {
         const { ctx } = desk.server;
         const { order } = await desk.sale('completed');

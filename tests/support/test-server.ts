@@ -15,10 +15,10 @@ import { emptyDatabase } from './database';
 import { Market, PASSWORD } from './market';
 
 /** The sandbox inside the test's own process. Jobs run only through `scheduler.runAll()` or `market.advance()`. */
-export async function startTestServer({ rateLimited = false } = {}) {
+export async function startTestServer({ rateLimited = false, db = undefined } = {}) {
     const filesDir = await mkdtemp(join(tmpdir(), 'vintage-parts-files-'));
     const ctx = await sandboxContext({
-        db: await emptyDatabase(),
+        db: db ?? (await emptyDatabase()),
         log: createLogger(process.env.LOG_LEVEL ?? 'silent'),
         env: SANDBOX_ENVIRONMENT.parse({}),
         stopping: new AbortController().signal,

@@ -37,7 +37,8 @@ async function inUse<Choice>(
         listings = terms.map((clause) => Math.max(...clause.map((term) => counts.get(term) ?? 0)));
     }
     return choices
-        .flatMap((choice, i) => (listings[i] ? [{ choice, listings: listings[i], meaning: terms[i] }] : []))
+        .map((choice, i) => ({ choice, listings: listings[i] ?? 0, meaning: terms[i] }))
+        .filter((used) => used.listings)
         .filter(({ meaning }, i, all) => all.findIndex((other) => `${other.meaning}` === `${meaning}`) === i)
         .sort((a, b) => b.listings - a.listings)
         .map(({ choice }) => choice);
