@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { OPACITY, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useOnline } from '../../hooks/useOnline';
 import { makeStyles } from '../../hooks/useTheme';
@@ -60,11 +60,13 @@ function Tile({ item, index, uploads, ordered }: { item: Upload; index: number }
     const styles = useStyles();
     const { local, stored, error, progress } = item;
     const name = `${uploads.noun} ${index + 1}`;
-    const preview = local ? (local.type.startsWith('image/') ? local.uri : null) : stored?.thumbnail_url;
+    const isPhoto = local ? local.type.startsWith('image/') : Boolean(stored?.thumbnail_url);
+    // A browser decodes a picture at its full size, and a vast one freezes the page. So it waits for the thumbnail.
+    const preview = local && isPhoto && Platform.OS !== 'web' ? local.uri : stored?.thumbnail_url;
     const percent = Math.round(progress * 100);
     return (
         <View>
-            <Photo url={preview} label={name} size="fill" icon="document-text-outline" />
+            <Photo url={preview} label={name} size="fill" icon={isPhoto ? 'image-outline' : 'document-text-outline'} />
             <View style={[styles.corner, { top: 0, right: 0 }]}>
                 <View style={styles.disc} />
                 <IconButton
