@@ -54,7 +54,7 @@ export function Tabs() {
                 tabBarActiveTintColor: colors.brand,
                 tabBarInactiveTintColor: colors.muted,
                 tabBarLabelPosition: 'below-icon',
-                tabBarBadgeStyle: { backgroundColor: colors.primary, color: colors.onBrand },
+                tabBarBadgeStyle: { backgroundColor: colors.primary, color: colors.onBrand, end: -SPACE.sm - SPACE.xs },
                 tabBarStyle: { height: BAR_HEIGHT + bottom, paddingHorizontal: gutter },
                 tabBarLabelStyle: { ...TYPE.caption, fontSize: 11, marginHorizontal: -SPACE.xs, maxWidth: SIZE.tile }
             }}

@@ -21,9 +21,9 @@ export const formatYears = (from: number | null, to: number | null) =>
 
 type Motorcycle = Pick<Fitment, 'make' | 'model'> & { year_from: number | null; year_to: number | null };
 
-/** "Honda CB750, 1969–1975". */
+/** "Honda CB750, 1969–1975". A word joiner keeps the years on one line. */
 export const formatFitment = ({ make, model, year_from, year_to }: Motorcycle) =>
-    joined([joined([make, model], ' '), formatYears(year_from, year_to)], ', ');
+    joined([joined([make, model], ' '), formatYears(year_from, year_to).replace('–', '–\u2060')], ', ');
 
 /** An address on one line, without the name. */
 export const formatAddress = ({ line1, line2, city, region, postcode, country }: PostalAddress) =>

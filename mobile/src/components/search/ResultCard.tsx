@@ -27,7 +27,7 @@ export const ResultCard = memo(function ResultCard({ card, rates, ownCurrency, o
     // The years come first: the title seldom has them, and a narrow card cuts this line short.
     const others = card.also_fits.length;
     const fitment = joined(
-        [formatYears(card.year_from, card.year_to), card.make, card.model, others > 0 && `and ${others} more`],
+        [formatYears(card.year_from, card.year_to), card.make, card.model, others > 0 && `+${others}`],
         ' '
     );
     return (
