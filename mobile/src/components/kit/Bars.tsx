@@ -20,21 +20,36 @@ export function SubmitBar({ label, form }: { label: string; form: Submittable })
     );
 }
 
+interface PriceBarProps {
+    amount?: string | null;
+    note: string;
+    action: ButtonProps;
+    /** Disables the button, and says why across the whole bar. */
+    obstacle?: string | false;
+}
+
 /** An amount, once it is known, beside the button that commits to it. */
-export function PriceBar({ amount, note, action }: { amount?: string | null; note: string; action: ButtonProps }) {
+export function PriceBar({ amount, note, action, obstacle }: PriceBarProps) {
     return (
-        <Inline gap="md" align="flex-start" wrap>
-            {amount && (
-                <Column gap="none" aria-live="polite" style={{ paddingTop: 2 }}>
-                    <Text variant="title">{amount}</Text>
-                    <Text variant="caption" color="muted">
-                        {note}
-                    </Text>
+        <>
+            <Inline gap="md" wrap>
+                {amount && (
+                    <Column gap="none" aria-live="polite">
+                        <Text variant="title">{amount}</Text>
+                        <Text variant="caption" color="muted">
+                            {note}
+                        </Text>
+                    </Column>
+                )}
+                <Column grow style={{ minWidth: 96 }}>
+                    <Button {...action} disabled={Boolean(obstacle || action.disabled)} />
                 </Column>
+            </Inline>
+            {obstacle && (
+                <Text variant="label" color="warning" center>
+                    {obstacle}
+                </Text>
             )}
-            <Column grow style={{ minWidth: 96 }}>
-                <Button {...action} />
-            </Column>
-        </Inline>
+        </>
     );
 }

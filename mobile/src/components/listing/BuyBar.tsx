@@ -8,7 +8,7 @@ import {
 } from '@vintage-parts/contract';
 import { useUser } from '../../contexts/SessionContext';
 import { useOnline } from '../../hooks/useOnline';
-import { PriceBar, Text } from '../kit';
+import { PriceBar } from '../kit';
 
 const NOT_ON_SALE: Partial<Record<ListingStatus, string>> = {
     sold_out: 'This part has sold out.',
@@ -28,25 +28,18 @@ export function BuyBar({ listing }: { listing: ListingDetail | SearchCard }) {
     const reason = whyNotBuyable(listing, useUser().id, useOnline());
     const { price_cents, currency } = listing;
     return (
-        <>
-            <PriceBar
-                amount={
-                    price_cents === null
-                        ? null
-                        : currency && formatMoney(orderAmounts(price_cents, 1, 0).total_cents, currency)
-                }
-                note="with the fee, plus shipping"
-                action={{
-                    label: 'Buy',
-                    disabled: Boolean(reason),
-                    onPress: () => navigation.navigate('Checkout', { listingId: listing.id })
-                }}
-            />
-            {reason && (
-                <Text variant="label" color="warning" center>
-                    {reason}
-                </Text>
-            )}
-        </>
+        <PriceBar
+            obstacle={reason}
+            amount={
+                price_cents === null
+                    ? null
+                    : currency && formatMoney(orderAmounts(price_cents, 1, 0).total_cents, currency)
+            }
+            note="with the fee, plus shipping"
+            action={{
+                label: 'Buy',
+                onPress: () => navigation.navigate('Checkout', { listingId: listing.id })
+            }}
+        />
     );
 }
