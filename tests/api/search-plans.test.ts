@@ -22,8 +22,10 @@ function plansFor(search, sample, dice) {
         byClass: dice.chance(0.5),
         byPrice: dice.chance(0.5)
     });
+    const indexed = clauses.filter(() => dice.chance(0.7));
     const forced = (...steps) => ({
-        indexed: clauses.filter(() => dice.chance(0.7)),
+        indexed,
+        checked: clauses.filter((clause) => !indexed.includes(clause)),
         // A ceiling that listings have passed since it was guessed must lose none of them.
         seqCeiling: dice.chance(0.7) ? sample.seqCeiling : dice.pick(sample.values.seq),
         steps

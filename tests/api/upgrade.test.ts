@@ -22,7 +22,7 @@ test('listings stored by 0.1.0 are found after the upgrade, through the new inde
     const { ctx, stop } = await startTestServer({ db });
     const filters = { q: 'honda', sort: 'price_asc' };
     const search = { criteria: searchCriteria(filters, exchangeRates), sort: filters.sort, limit: 300 };
-    const plan = { indexed: search.criteria.clauses, steps: [{ method: 'gather', byClass: true }] };
+    const plan = { indexed: search.criteria.clauses, checked: [], steps: [{ method: 'gather', byClass: true }] };
     const hits = await findHits(ctx, search, plan).finally(stop);
     const expected = searchInMemory(listings.toReversed(), exchangeRates)(filters);
     expect(expected.length).toBeGreaterThan(30);

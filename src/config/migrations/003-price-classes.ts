@@ -10,8 +10,9 @@ export const IN_PRICE_CLASS = [0, ...PRICE_CLASS_STARTS].map(
     (_, n) => `width_bucket(price, '{${PRICE_CLASS_STARTS.join()}}'::bigint[]) = ${n}`
 );
 
-export const PRICE_CLASS_INDEXES = IN_PRICE_CLASS.map(
-    (condition, n) =>
-        `create index search_index_in_price_class_${n} on search_index using gin (${CLASSED_TERMS})
-        with (fastupdate = off) where ${condition}`
-).join('\n\n');
+// Statistics of the indexed expression would keep words of deleted listings.
+export const PRICE_CLASS_INDEXES = IN_PRICE_CLASS.flatMap((condition, n) => [
+    `create index search_index_in_price_class_${n} on search_index using gin (${CLASSED_TERMS})
+    with (fastupdate = off) where ${condition}`,
+    `alter index search_index_in_price_class_${n} alter 1 set statistics 0`
+]).join('\n\n');

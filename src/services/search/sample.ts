@@ -89,6 +89,12 @@ export async function maintainSearch(ctx: Reader): Promise<void> {
 export const listingsMeeting = ({ terms, weight }: Sample, clause: Clause): number =>
     clause.reduce((most, term) => Math.max(most, terms.get(term)?.count ?? 0), 0) * weight;
 
+/** The search's clauses, rarest first, each with its commonest term first, so that a row is judged soonest. */
+export const inOrderOfUse = (sample: Sample, clauses: readonly Clause[]): Clause[] =>
+    clauses
+        .map((clause) => clause.toSorted((a, b) => listingsMeeting(sample, [b]) - listingsMeeting(sample, [a])))
+        .sort((a, b) => listingsMeeting(sample, a.slice(0, 1)) - listingsMeeting(sample, b.slice(0, 1)));
+
 export function rowsMeeting({ terms, size }: Sample, clause: Clause): RowSet {
     const set = noRows(size);
     for (const term of clause) {

@@ -72,7 +72,7 @@ function statement(search: Search, step: Step, plan: Plan): CompiledQuery {
         const query = `${value(clauses.length ? tsqueryOf(clauses) : null)}::tsquery`;
         return `(${query} is null or ${query} @@ ${column})`;
     };
-    const unchecked = criteria.clauses.filter((clause) => step.method === 'walk' || !plan.indexed.includes(clause));
+    const unchecked = step.method === 'walk' ? [...plan.indexed, ...plan.checked] : plan.checked;
     const checks = [
         ...(step.method === 'gather' ? [stretch] : []),
         `price between ${value(criteria.price.min)} and ${value(criteria.price.max)}`,

@@ -29,13 +29,30 @@ export interface Gather {
 export type Step = Walk | Gather;
 
 export interface Plan {
-    /** The clauses that GIN is asked for. The rest are checked on the rows that it gives. */
+    /** The clauses that GIN is asked for, and the rest, which are checked on the rows that it gives. */
     indexed: Clause[];
+    checked: Clause[];
     /** A guess at the highest `seq`. If one is higher, windows of the sequence find nothing and a later step does. */
     seqCeiling: number;
     /** The last one leaves nothing out. */
     steps: Iterable<Step>;
 }
+
+/** What PostgreSQL spends, in microseconds. Only their ratios matter, and `npm run bench -- search` set them. */
+export const COST = {
+    /** To read a row from the table and check it. */
+    row: 2.5,
+    /** For each clause that GIN is asked for, at each listing of the rarest. */
+    step: 0.2,
+    /** To unpack one listing of a term's list. */
+    posting: 0.015,
+    /** To open the price classes' indexes. */
+    classes: 200,
+    /** To look up a window's terms. */
+    window: 100
+};
+
+export const MOST_INDEXED_CLAUSES = 4;
 
 /** The values on each axis that a step can still find. */
 export function reachOf({ criteria, sort, after }: Search, until?: number): Record<Axis, Range> {

@@ -5,5 +5,6 @@ import type { Clause } from '@vintage-parts/contract';
 
 export const tsvectorOf = (terms: Iterable<string>): string => `'${[...terms].join("' '")}'`;
 
+/** Nested to the right, since PostgreSQL then stops at the first term that settles a clause without going deeper. */
 export const tsqueryOf = (clauses: readonly Clause[]): string =>
-    clauses.map((clause) => `('${clause.join("'|'")}')`).join('&');
+    clauses.map((clause) => `('${clause.join("'|('")}'${')'.repeat(clause.length)}`).join('&');
