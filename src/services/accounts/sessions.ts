@@ -1,6 +1,8 @@
 import { hoursAfter, type Session } from '@vintage-parts/contract';
 import { createHash, randomBytes } from 'node:crypto';
 import { realTime } from '../../config/clock';
+import type { Database } from '../../config/database';
+import { fixedQuery } from '../../config/fixed-query';
 import type { Reader } from '../kernel';
 import { toUser, type Account, type Actor } from './users';
 
@@ -23,15 +25,18 @@ export async function startSession({ db }: Reader, account: Account, by: 'passwo
     return { token, user: toUser({ ...account, session }) };
 }
 
-export async function findActor({ db }: Reader, token: string): Promise<Actor | null> {
-    const tokenHash = hashToken(token);
-    const row = await db
+const selectSession = fixedQuery((db: Database, { tokenHash }: { tokenHash: string }) =>
+    db
         .selectFrom('sessions')
         .innerJoin('users', 'users.id', 'sessions.user_id')
         .selectAll('users')
         .select(['by_link', 'sessions.created_at as signed_in_at'])
         .where('token_hash', '=', tokenHash)
-        .executeTakeFirst();
+);
+
+export async function findActor({ db }: Reader, token: string): Promise<Actor | null> {
+    const tokenHash = hashToken(token);
+    const [row] = await selectSession(db, { tokenHash });
     if (!row || row.deleted_at || row.signed_in_at < hoursAgo(SESSION_HOURS)) return null;
     const { by_link, signed_in_at, ...account } = row;
     return { ...account, session: { tokenHash, freshFromLink: by_link && signed_in_at > hoursAgo(FRESH_LINK_HOURS) } };

@@ -1,5 +1,7 @@
 import { LISTING_STEPS, type Amounts, type ListingStep } from '@vintage-parts/contract';
 import { sql } from 'kysely';
+import type { Database } from '../../config/database';
+import { fixedQuery } from '../../config/fixed-query';
 import type { Row } from '../../config/tables';
 import { Refusal, type Tx } from '../kernel';
 import { unindexListings } from '../search';
@@ -16,15 +18,18 @@ export function assertOnSale(listing: Offer | undefined, purchase: Omit<Purchase
     }
 }
 
-const listingOf = (tx: Tx, { listing_id }: Purchase) => tx.db.updateTable('listings').where('id', '=', listing_id);
+const listingOf = (db: Database, { listing_id }: Purchase) => db.updateTable('listings').where('id', '=', listing_id);
 
-/** Sets units aside while a buyer pays. False if other buyers are paying for the ones that are left. */
-export async function reserveStock(tx: Tx, purchase: Purchase): Promise<boolean> {
-    const reserved = await listingOf(tx, purchase)
+const reserve = fixedQuery((db: Database, purchase: Purchase) =>
+    listingOf(db, purchase)
         .set((eb) => ({ reserved: eb('reserved', '+', purchase.qty) }))
         .where(sql<boolean>`quantity - reserved >= ${purchase.qty}`)
         .returning(['status', 'quantity', 'price_cents', 'currency'])
-        .executeTakeFirst();
+);
+
+/** Sets units aside while a buyer pays. False if other buyers are paying for the ones that are left. */
+export async function reserveStock(tx: Tx, purchase: Purchase): Promise<boolean> {
+    const [reserved] = await reserve(tx.db, purchase);
     // A refusal rolls the reservation back with the transaction.
     assertOnSale(
         reserved ??
@@ -35,7 +40,7 @@ export async function reserveStock(tx: Tx, purchase: Purchase): Promise<boolean>
 }
 
 export async function freeReservation(tx: Tx, purchase: Purchase): Promise<void> {
-    await listingOf(tx, purchase)
+    await listingOf(tx.db, purchase)
         .set((eb) => ({ reserved: eb('reserved', '-', purchase.qty) }))
         .execute();
 }
@@ -46,20 +51,24 @@ const statusIf = (step: ListingStep, condition = sql`true`) =>
         Offer['status']
     >`case when ${condition} and status = any(${LISTING_STEPS[step].from}) then ${LISTING_STEPS[step].to} else status end`;
 
-export async function sellReservedStock(tx: Tx, purchase: Purchase): Promise<void> {
-    const { quantity } = await listingOf(tx, purchase)
+const sell = fixedQuery((db: Database, purchase: Purchase) =>
+    listingOf(db, purchase)
         .set((eb) => ({
             quantity: eb('quantity', '-', purchase.qty),
             reserved: eb('reserved', '-', purchase.qty),
             status: statusIf('sell_out', sql`quantity = ${purchase.qty}`)
         }))
         .returning('quantity')
-        .executeTakeFirstOrThrow();
-    if (!quantity) await unindexListings(tx, [purchase.listing_id]);
+);
+
+export async function sellReservedStock(tx: Tx, purchase: Purchase): Promise<void> {
+    const [left] = await sell(tx.db, purchase);
+    if (!left) throw new Error('A listing with reserved stock has gone.');
+    if (!left.quantity) await unindexListings(tx, [purchase.listing_id]);
 }
 
 export async function returnStock(tx: Tx, purchase: Purchase): Promise<void> {
-    await listingOf(tx, purchase)
+    await listingOf(tx.db, purchase)
         .set((eb) => ({ quantity: eb('quantity', '+', purchase.qty), status: statusIf('return_stock') }))
         .execute();
 }

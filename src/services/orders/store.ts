@@ -1,4 +1,6 @@
 import { nextTimer, reminderTimes, type OrderParty } from '@vintage-parts/contract';
+import type { Database } from '../../config/database';
+import { fixedQuery } from '../../config/fixed-query';
 import type { Row } from '../../config/tables';
 import type { Account } from '../accounts';
 import { notFound, Refusal, type Reader, type Tx } from '../kernel';
@@ -26,15 +28,17 @@ export type OrderChanges = Partial<
     >
 >;
 
-const selectOrder = ({ db }: Reader, id: string) => db.selectFrom('orders').selectAll().where('id', '=', id);
+const selectOrder = (db: Database, { id }: { id: string }) => db.selectFrom('orders').selectAll().where('id', '=', id);
+const selectLocked = fixedQuery((db: Database, key: { id: string }) => selectOrder(db, key).forNoKeyUpdate());
 
-export const readOrder = (ctx: Reader, id: string): Promise<OrderRow> =>
-    selectOrder(ctx, id).executeTakeFirstOrThrow(() => notFound('order'));
+export const readOrder = ({ db }: Reader, id: string): Promise<OrderRow> =>
+    selectOrder(db, { id }).executeTakeFirstOrThrow(() => notFound('order'));
 
-export const lockOrder = (tx: Tx, id: string): Promise<OrderRow> =>
-    selectOrder(tx, id)
-        .forNoKeyUpdate()
-        .executeTakeFirstOrThrow(() => notFound('order'));
+export async function lockOrder({ db }: Tx, id: string): Promise<OrderRow> {
+    const [order] = await selectLocked(db, { id });
+    if (!order) throw notFound('order');
+    return order;
+}
 
 /** The reminders that have not been sent, earliest first. */
 export const unsentReminders = (order: OrderRow) =>

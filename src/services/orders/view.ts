@@ -12,6 +12,8 @@ import {
     type Transfer
 } from '@vintage-parts/contract';
 import { sql } from 'kysely';
+import type { Database } from '../../config/database';
+import { fixedQuery } from '../../config/fixed-query';
 import type { Row } from '../../config/tables';
 import { withoutSeq, type Reader } from '../kernel';
 import type { Instruction } from '../ledger';
@@ -34,20 +36,18 @@ interface Related {
 }
 
 /** Everything that hangs off an order, in one round trip. */
-async function readRelated({ db }: Reader, order: OrderRow): Promise<Related> {
+const selectRelated = fixedQuery((db: Database, order: OrderRow) => {
     const rowsOf = (table: string) =>
         sql`(select coalesce(json_agg(t order by seq), '[]') from ${sql.table(table)} t where order_id = ${order.id})`;
-    const { rows } = await sql<Related>`
+    const query = sql<Related>`
         select buyer.display_name as buyer_name, coalesce(seller.business_name, seller.display_name) as seller_name,
             seller.payout_ref is not null as has_payout_details,
             ${rowsOf('order_history')} as history, ${rowsOf('gateway_instructions')} as instructions,
             ${rowsOf('shipment_checks')} as checks, ${rowsOf('disputes')} as disputes,
             ${rowsOf('statements')} as statements, ${rowsOf('ratings')} as ratings
-        from users buyer, users seller where buyer.id = ${order.buyer_id} and seller.id = ${order.seller_id}`.execute(
-        db
-    );
-    return rows[0] as Related;
-}
+        from users buyer, users seller where buyer.id = ${order.buyer_id} and seller.id = ${order.seller_id}`;
+    return { compile: () => query.compile(db) };
+});
 
 /** Times inside JSON come in PostgreSQL's own spelling. */
 const asRecord = <Item extends { seq: number; created_at: string }>(row: Item) => ({
@@ -103,7 +103,7 @@ export function pickupDays(order: OrderRow, now: string): string[] {
 
 /** The whole order, as this party or a reviewer may see it. */
 export async function toOrder(ctx: Reader, order: OrderRow, role: OrderSummary['role']): Promise<Order> {
-    const related = await readRelated(ctx, order);
+    const [related] = (await selectRelated(ctx.db, order)) as [Related];
     const summary = toSummary(ctx, order, role);
     const charge = role === 'buyer' ? related.instructions.findLast(({ kind }) => kind === 'charge') : undefined;
     const [check, dispute, rating] = [related.checks.at(-1), related.disputes[0], related.ratings[0]];
