@@ -38,7 +38,7 @@ export function windowClause(axis: Axis, { min, max }: Range): Clause {
     const scale = AXES[axis];
     const [first, last] = [scale.blockOf(Math.min(min, max)), scale.blockOf(max)];
     // A long window of the sequence is rounded outwards, to take fewer terms. Prices are too uneven for that.
-    const step = axis === 'seq' ? 4 ** Math.floor(Math.log2(Math.max(1, (last - first) / 2)) / 2) : 1;
+    const step = axis === 'seq' ? 4 ** Math.floor(Math.log2(Math.max(1, (last - first) / 6)) / 2) : 1;
     return blocksFilling(scale, first - (first % step), last - (last % step) + step - 1);
 }
 

@@ -39,15 +39,15 @@ function cheapestGather(trial: Trial, until?: number): { step: Gather; cost: num
 /** A walk if that seems quickest, then ever wider windows. Each is worked out only if the page is still not full. */
 function* stepsFor(trial: Trial): Generator<Step> {
     const { search, sample } = trial;
-    // A window of prices costs much the same however narrow it is, so it is generous.
-    const firstWanted = search.sort === 'newest' ? 1.75 * search.limit : 2 * search.limit + 1.5 * sample.weight;
+    // A second window of prices reads the same lists again, so the first leaves room for the sample's error.
+    const firstWanted = 1.5 * search.limit + (search.sort === 'newest' ? 0 : 1.5 * sample.weight);
     const rest = cheapestGather(trial);
-    for (let wanted = firstWanted; ; wanted *= 4) {
+    for (let wanted = firstWanted; ; wanted *= 3) {
         const ahead = forecast(trial, wanted);
         if (!ahead) break;
         const window = cheapestGather(trial, ahead.until);
         const walk = (ahead.passed * search.limit) / wanted;
-        if (wanted === firstWanted && walk * COST.row < Math.min(window.cost, rest.cost) + COST.window) {
+        if (wanted === firstWanted && walk * COST.walked < Math.min(window.cost, rest.cost) + COST.window) {
             yield { method: 'walk', rows: Math.ceil(2 * walk) + 200 };
         }
         if (window.cost + COST.window >= rest.cost) break;

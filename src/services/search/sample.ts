@@ -21,7 +21,7 @@ export interface Sample {
     terms: Map<string, { count: number; rows: Rows }>;
 }
 
-const SAMPLE_SIZE = 24_000;
+const SAMPLE_SIZE = 48_000;
 /** Below this many listings, sorting every match is quick. */
 const SMALL_CATALOGUE = 1000;
 const SEQ_MARGIN = 1000;

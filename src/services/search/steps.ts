@@ -40,19 +40,21 @@ export interface Plan {
 
 /** What PostgreSQL spends, in microseconds. Only their ratios matter, and `npm run bench -- search` set them. */
 export const COST = {
-    /** To read a row from the table and check it. */
-    row: 2.5,
+    /** To read and check a row that GIN gave. */
+    row: 8,
+    /** The same on a walk, whose rows other walks have just read. */
+    walked: 3.5,
     /** For each clause that GIN is asked for, at each listing of the rarest. */
     step: 0.2,
     /** To unpack one listing of a term's list. */
-    posting: 0.015,
+    posting: 0.01,
     /** To open the price classes' indexes. */
     classes: 200,
     /** To look up a window's terms. */
     window: 100
 };
 
-export const MOST_INDEXED_CLAUSES = 4;
+export const MOST_INDEXED_CLAUSES = 5;
 
 /** The values on each axis that a step can still find. */
 export function reachOf({ criteria, sort, after }: Search, until?: number): Record<Axis, Range> {
