@@ -11,7 +11,7 @@ const WATCH_HOURS = 30 * 24;
 
 async function refundLateCharge(tx: Tx, cancelled: OrderRow, payment_ref: string): Promise<OrderRow> {
     const order = await saveOrder(tx, cancelled, { payment_ref, escrow: 'returned' });
-    await ledgerEntries(tx, order, ['charge']).execute();
+    await writeTogether(tx, [ledgerEntries(tx, order, ['charge'])]);
     await writeTogether(tx, returnToBuyer(tx, order));
     await notify(tx, [lateChargeNotice(order)]);
     return order;

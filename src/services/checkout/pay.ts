@@ -37,10 +37,11 @@ async function rejoinCharge(tx: Tx, order: OrderRow): Promise<Move> {
 /** Reserves the stock and saves the charge. The gateway is called only after this has committed. */
 async function startCharge(tx: Tx, order: OrderRow, token: string): Promise<Move> {
     if (!(await reserveStock(tx, order))) return { to: 'wait for a rival' };
-    const [charge] = await writeTogether<Instruction>(tx, [
-        changeOrder(tx, order, { reserving: true }).write,
-        newInstruction(tx, order, 'charge', { ...lease(tx), attempts: 1, target: token }).returningAll()
-    ]);
+    const writes = [
+        changeOrder(order, { reserving: true }).write,
+        newInstruction(tx, order, 'charge', { ...lease(tx), attempts: 1, target: token })
+    ];
+    const [charge] = await writeTogether<Instruction>(tx, writes, '*');
     return { to: 'charge', charge: charge as Instruction };
 }
 

@@ -1,5 +1,5 @@
 import type { ExchangeRates, Timestamp } from '@vintage-parts/contract';
-import { sql, type Compilable, type Transaction } from 'kysely';
+import type { Transaction } from 'kysely';
 import type { Logger } from 'pino';
 import type { Clock } from '../../config/clock';
 import type { Database } from '../../config/database';
@@ -48,18 +48,4 @@ export async function transact<Result>(ctx: Context, work: (tx: Tx) => Promise<R
         if (tries > 1 && (error as { code?: string }).code === DEADLOCK) return transact(ctx, work, tries - 1);
         throw error;
     }
-}
-
-/** An insert or update that has not been sent. */
-export type Write = Compilable;
-
-/**
- * Sends writes as one statement, which saves a round trip for each, so none of them sees what another wrote. Gives the
- * rows that the last one returns.
- */
-export async function writeTogether<Row>({ db }: Tx, writes: Write[]): Promise<Row[]> {
-    if (!writes.length) return [];
-    const earlier = writes.slice(0, -1).map((write, n) => sql`${sql.raw(`write_${n}`)} as (${write})`);
-    const statement = earlier.length ? sql<Row>`with ${sql.join(earlier)} ${writes.at(-1)}` : sql<Row>`${writes[0]}`;
-    return (await statement.execute(db)).rows;
 }

@@ -5,3 +5,4 @@ export * from './errors';
 export * from './paging';
 export * from './html';
 export * from './json-text';
+export * from './writes';

@@ -1,5 +1,5 @@
 import type { Amounts } from '@vintage-parts/contract';
-import type { Tx } from '../kernel';
+import { insertRows, type Tx, type Write } from '../kernel';
 
 export type LedgerAccount =
     'gateway' | 'escrow' | 'proceeds' | 'owed_to_buyer' | 'owed_to_seller' | 'owed_to_forwarder' | 'platform';
@@ -31,7 +31,7 @@ export const MOVEMENTS = {
 
 export type Movement = keyof typeof MOVEMENTS;
 
-export function ledgerEntries(tx: Tx, order: PricedOrder, kinds: Movement[]) {
+export function ledgerEntries(tx: Tx, order: PricedOrder, kinds: Movement[]): Write {
     const entries = kinds.map((kind) => ({
         order_id: order.id,
         kind,
@@ -41,5 +41,8 @@ export function ledgerEntries(tx: Tx, order: PricedOrder, kinds: Movement[]) {
         currency: order.currency,
         created_at: tx.now
     }));
-    return tx.db.insertInto('ledger_entries').values(entries.filter((entry) => entry.amount_cents > 0));
+    return insertRows(
+        'ledger_entries',
+        entries.filter((entry) => entry.amount_cents > 0)
+    );
 }

@@ -2,7 +2,18 @@ import { sql, type Insertable } from 'kysely';
 import type { Row, Tables } from '../../config/tables';
 import { PROVIDER_TIMEOUT_MS, withinDeadline } from '../../providers/deadline';
 import type { GatewayOutcome } from '../../providers/gateway';
-import { retryTime, secondsAfter, workDueRows, type Context, type Reader, type Tx } from '../kernel';
+import {
+    insertRows,
+    retryTime,
+    secondsAfter,
+    updateRow,
+    workDueRows,
+    writeTogether,
+    type Context,
+    type Reader,
+    type Tx,
+    type Write
+} from '../kernel';
 import { MOVEMENTS, type PricedOrder } from './entries';
 
 export type Instruction = Row<'gateway_instructions'>;
@@ -25,18 +36,20 @@ export function newInstruction(
     order: PricedOrder,
     kind: Instruction['kind'],
     fields: Partial<Insertable<Tables['gateway_instructions']>> = {}
-) {
-    return tx.db.insertInto('gateway_instructions').values({
-        order_id: order.id,
-        kind,
-        user_id: kind === 'payout' ? order.seller_id : order.buyer_id,
-        amount_cents: MOVEMENTS[kind].amount(order),
-        currency: order.currency,
-        status: 'pending',
-        due_at: tx.now,
-        created_at: tx.now,
-        ...fields
-    });
+): Write {
+    return insertRows('gateway_instructions', [
+        {
+            order_id: order.id,
+            kind,
+            user_id: kind === 'payout' ? order.seller_id : order.buyer_id,
+            amount_cents: MOVEMENTS[kind].amount(order),
+            currency: order.currency,
+            status: 'pending',
+            due_at: tx.now,
+            created_at: tx.now,
+            ...fields
+        }
+    ]);
 }
 
 export const workDueInstructions = (ctx: Context, work: (instruction: Instruction) => Promise<unknown>) =>
@@ -102,13 +115,12 @@ export async function recordAnswer(
                     due_at: retryTime(tx.now, instruction.attempts, maxWaitSeconds),
                     action_url: answer.status === 'pending' ? (answer.actionUrl ?? null) : undefined
                 };
-    const { numUpdatedRows } = await tx.db
-        .updateTable('gateway_instructions')
-        .set({ ...changes, leased: false })
-        .where('id', '=', instruction.id)
-        .where('status', '=', 'pending')
-        .executeTakeFirstOrThrow();
-    return numUpdatedRows > 0;
+    const write = updateRow(
+        'gateway_instructions',
+        { id: instruction.id, status: 'pending' },
+        { ...changes, leased: false }
+    );
+    return (await writeTogether(tx, [write], 'id')).length > 0;
 }
 
 export const latestCharge = ({ db }: Reader, orderId: string): Promise<Instruction | undefined> =>

@@ -2,7 +2,7 @@ import { hoursAfter } from '@vintage-parts/contract';
 import { sql } from 'kysely';
 import { SetupError } from '../../config/setup-error';
 import { lockUser } from '../accounts';
-import { transact, type Context, type Reader, type Tx, type Write } from '../kernel';
+import { transact, writeTogether, type Context, type Reader, type Tx, type Write } from '../kernel';
 import { ledgerEntries, type PricedOrder } from './entries';
 import { askGateway, lease, recordAnswer, newInstruction, type Instruction } from './instructions';
 
@@ -54,7 +54,7 @@ export async function workTransfer(ctx: Context, claimed: Instruction): Promise<
     const answer = await askGateway(ctx, transfer);
     await transact(ctx, async (tx) => {
         if ((await recordAnswer(tx, transfer, answer, 600)) && answer.status === 'succeeded') {
-            await ledgerEntries(tx, await orderOf(tx, transfer.order_id), [transfer.kind]).execute();
+            await writeTogether(tx, [ledgerEntries(tx, await orderOf(tx, transfer.order_id), [transfer.kind])]);
         }
     });
 }
@@ -112,15 +112,11 @@ export async function retryTransfers(ctx: Context, orderId: string): Promise<Ins
             .execute();
         if (!waiting.length) throw new SetupError(`Order ${orderId} has no refund or payout waiting for the operator.`);
         const order = await orderOf(tx, orderId);
-        const retry = ({ kind }: Pick<Instruction, 'kind'>) =>
-            newInstruction(tx, order, kind, {
-                ...lease(tx),
-                attempts: 1,
-                target: kind === 'refund' ? order.payment_ref : null
-            })
-                .returningAll()
-                .executeTakeFirstOrThrow();
-        return Promise.all(waiting.map(retry));
+        const retry = ({ kind }: Pick<Instruction, 'kind'>) => {
+            const fields = { ...lease(tx), attempts: 1, target: kind === 'refund' ? order.payment_ref : null };
+            return writeTogether<Instruction>(tx, [newInstruction(tx, order, kind, fields)], '*');
+        };
+        return (await Promise.all(waiting.map(retry))).flat();
     });
     for (const retry of retries) await workTransfer(ctx, retry);
     const ids = retries.map(({ id }) => id);

@@ -1,6 +1,6 @@
 import type { Notification, NotificationKind, Page, PageQuery } from '@vintage-parts/contract';
 import { sql } from 'kysely';
-import { newestFirst, notFound, writeTogether, type Reader, type Tx, type Write } from '../kernel';
+import { insertRows, newestFirst, notFound, writeTogether, type Reader, type Tx, type Write } from '../kernel';
 
 export interface Notice {
     user_id: string;
@@ -19,7 +19,7 @@ export function noticeWrites(tx: Tx, notices: Notice[]): Write[] {
         mail_due_at: email ? tx.now : null,
         created_at: tx.now
     }));
-    return rows.length ? [tx.db.insertInto('notifications').values(rows)] : [];
+    return rows.length ? [insertRows('notifications', rows)] : [];
 }
 
 export async function notify(tx: Tx, notices: Notice[]): Promise<void> {

@@ -8,7 +8,7 @@ import {
     type OrderStep,
     type Timestamp
 } from '@vintage-parts/contract';
-import { Refusal, writeTogether, type Tx, type Write } from '../kernel';
+import { insertRows, Refusal, writeTogether, type Tx, type Write } from '../kernel';
 import { compensateSeller, ledgerEntries, releaseToSeller, returnToBuyer } from '../ledger';
 import { freeReservation, returnStock, sellReservedStock } from '../listings';
 import { noticeWrites } from '../notifications';
@@ -86,15 +86,15 @@ export async function takeStep(tx: Tx, order: OrderRow, step: OrderStep, details
     assertStep(order, step);
     const status = ORDER_STEPS[step].to ?? order.status;
     const { changes, money = [] } = await settle(tx, order, step);
-    const { changed, write } = changeOrder(tx, order, {
+    const { changed, write } = changeOrder(order, {
         ...details.changes,
         ...changes,
         ...(!isOpen(status) && { poll_at: null }),
         status
     });
-    const history = tx.db
-        .insertInto('order_history')
-        .values({ order_id: order.id, step, status, actor_id: details.actorId, at: details.at ?? tx.now });
+    const history = insertRows('order_history', [
+        { order_id: order.id, step, status, actor_id: details.actorId, at: details.at ?? tx.now }
+    ]);
     const notices = noticeWrites(tx, await stepNotices(tx, changed, step, details));
     await writeTogether(tx, [write, ...money, history, ...notices]);
     return changed;

@@ -3,7 +3,7 @@ import type { Database } from '../../config/database';
 import { fixedQuery } from '../../config/fixed-query';
 import type { Row } from '../../config/tables';
 import type { Account } from '../accounts';
-import { notFound, Refusal, type Reader, type Tx } from '../kernel';
+import { notFound, Refusal, updateRow, writeTogether, type Reader, type Tx } from '../kernel';
 
 export type OrderRow = Row<'orders'>;
 
@@ -45,19 +45,15 @@ export const unsentReminders = (order: OrderRow) =>
     reminderTimes(order).filter(({ at }) => at > (order.reminded_at ?? ''));
 
 /** A locked order after these changes, and the write that saves them with the time at which the sweep is next due. */
-export function changeOrder(tx: Tx, order: OrderRow, changes: OrderChanges) {
+export function changeOrder(order: OrderRow, changes: OrderChanges) {
     const next = { ...order, ...changes };
     const timer_at = [nextTimer(next)?.at, unsentReminders(next)[0]?.at].sort()[0] ?? null;
-    const write = tx.db
-        .updateTable('orders')
-        .set({ ...changes, timer_at })
-        .where('id', '=', order.id);
-    return { changed: { ...next, timer_at }, write };
+    return { changed: { ...next, timer_at }, write: updateRow('orders', { id: order.id }, { ...changes, timer_at }) };
 }
 
 export async function saveOrder(tx: Tx, order: OrderRow, changes: OrderChanges): Promise<OrderRow> {
-    const { changed, write } = changeOrder(tx, order, changes);
-    await write.execute();
+    const { changed, write } = changeOrder(order, changes);
+    await writeTogether(tx, [write]);
     return changed;
 }
 
