@@ -1,4 +1,5 @@
 import { dayOf } from '@vintage-parts/contract';
+import { sql } from 'kysely';
 import { retryTransfers, stuckTransfers } from '../../src/services/ledger';
 import { BANK_ACCOUNT, escrowDesk } from '../support/escrow-desk';
 
@@ -11,6 +12,19 @@ const statusAfter = async (hours, sale) => {
 };
 const trackingCodes = async ({ buyer, order }) =>
     (await desk.market.call(buyer, `GET /orders/${order.id}/tracking`)).items.map(({ code }) => code);
+
+/** Gives a function that puts the order and its money back as they are now, while the gateway keeps its own record. */
+async function backUpOrder(db, id) {
+    const { status, escrow } = await db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirst();
+    return () =>
+        db.transaction().execute(async (tx) => {
+            // Turns off the trigger that guards the ledger.
+            await sql`set local session_replication_role = replica`.execute(tx);
+            for (const table of ['ledger_entries', 'gateway_instructions'])
+                await tx.deleteFrom(table).where('order_id', '=', id).where('kind', '<>', 'charge').execute();
+            await tx.updateTable('orders').set({ status, escrow }).where('id', '=', id).execute();
+        });
+}
 
 describe('timers', () => {
     test('an order unshipped after 5 days is refunded, and its part comes back paused', async () => {
@@ -104,6 +118,19 @@ describe('refunds and payouts', () => {
         desk.faults = {};
         expect(await moved(sale.order)).toEqual([CHARGE, REFUND]);
         expect((await read(sale)).transfers).toMatchObject([{ kind: 'refund', state: 'sent' }]);
+    });
+
+    test.each([
+        ['delivered', 'buyer', 'confirm-receipt', PAYOUT],
+        ['paid_in_escrow', 'seller', 'cancel', REFUND]
+    ])('an order restored to %s from an older back-up is not settled twice', async (status, party, command, exit) => {
+        const sale = await desk.sale(status);
+        const restore = await backUpOrder(desk.server.ctx.db, sale.order.id);
+        await act(sale[party], sale.order, command);
+        expect(await moved(sale.order)).toEqual([CHARGE, exit]);
+        await restore();
+        expect((await act(sale[party], sale.order, command)).status).toBe(200);
+        expect(await moved(sale.order)).toEqual([CHARGE, exit]);
     });
 
     test('the seller sees their payout, and the buyer does not', async () => {

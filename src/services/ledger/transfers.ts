@@ -1,5 +1,6 @@
 import { hoursAfter } from '@vintage-parts/contract';
 import { sql } from 'kysely';
+import { v5 as derivedId } from 'uuid';
 import { SetupError } from '../../config/setup-error';
 import { lockUser } from '../accounts';
 import { transact, writeTogether, type Context, type Reader, type Tx, type Write } from '../kernel';
@@ -8,21 +9,25 @@ import { askGateway, lease, recordAnswer, newInstruction, type Instruction } fro
 
 type PaidOrder = PricedOrder & { payment_ref: string | null; tracking_number: string | null };
 
+/** Its key follows from the order, so a database restored from an older back-up cannot make the transfer twice. */
+const newTransfer: typeof newInstruction = (tx, order, kind, fields) =>
+    newInstruction(tx, order, kind, { id: derivedId(kind, order.id), ...fields });
+
 export const releaseToSeller = (tx: Tx, order: PaidOrder): Write[] => [
     ledgerEntries(tx, order, ['release', 'seller_share', 'forwarder_share', 'fee']),
-    newInstruction(tx, order, 'payout')
+    newTransfer(tx, order, 'payout')
 ];
 
 /** The buyer gets the whole total back. Once the order has shipped, the platform bears the forwarder's share. */
 export const returnToBuyer = (tx: Tx, order: PaidOrder): Write[] => [
     ledgerEntries(tx, order, order.tracking_number ? ['return', 'shipping_expense'] : ['return']),
-    newInstruction(tx, order, 'refund', { target: order.payment_ref })
+    newTransfer(tx, order, 'refund', { target: order.payment_ref })
 ];
 
 /** Pays a seller from the platform's own account, which only the operator may set going. */
 export const compensateSeller = (tx: Tx, order: PaidOrder): Write[] => [
     ledgerEntries(tx, order, ['compensation']),
-    newInstruction(tx, order, 'payout', {
+    newTransfer(tx, order, 'payout', {
         status: 'needs_operator',
         due_at: null,
         failure: 'The dispute was decided for the seller after the buyer had been refunded.'
@@ -108,12 +113,13 @@ export async function retryTransfers(ctx: Context, orderId: string): Promise<Ins
             .set({ status: 'failed' })
             .where('order_id', '=', orderId)
             .where('status', '=', 'needs_operator')
-            .returning('kind')
+            .returning(['id', 'kind'])
             .execute();
         if (!waiting.length) throw new SetupError(`Order ${orderId} has no refund or payout waiting for the operator.`);
         const order = await orderOf(tx, orderId);
-        const retry = ({ kind }: Pick<Instruction, 'kind'>) => {
-            const fields = { ...lease(tx), attempts: 1, target: kind === 'refund' ? order.payment_ref : null };
+        const retry = ({ id, kind }: Pick<Instruction, 'id' | 'kind'>) => {
+            const target = kind === 'refund' ? order.payment_ref : null;
+            const fields = { id: derivedId('retry', id), ...lease(tx), attempts: 1, target };
             return writeTogether<Instruction>(tx, [newInstruction(tx, order, kind, fields)], '*');
         };
         return (await Promise.all(waiting.map(retry))).flat();
