@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 import { transact } from '../../src/services/kernel';
 import { prepareCatalogue } from '../../src/services/listings';
-import { refreshSearchIndex, unindexListings } from '../../src/services/search';
+import { maintainSearch, refreshSearchIndex, unindexListings } from '../../src/services/search';
+import { currentSample } from '../../src/services/search/sample';
+import { generatedListing } from '../bench/search/catalogue';
+import { addListings } from '../bench/search/load';
 import { openSearchMarket } from '../support/search-market';
 
 let market;
@@ -35,6 +38,24 @@ describe('typos', () => {
             corrected_query: 'mudguard',
             next_cursor: null
         });
+    });
+
+    test('are corrected by a catalogue’s sample, and by the index for a word that the sample lacks', async () => {
+        const large = await openSearchMarket();
+        const sampled = { title: 'Fender with pinstripes', make: 'Zündapp', description: '' };
+        const listings = Array.from({ length: 1200 }, (_, i) => ({ ...generatedListing(i + 10), ...sampled }));
+        await addListings(large.ctx, listings);
+        await maintainSearch(large.ctx);
+        await large.list({ title: 'Wipac switch' });
+        const queries = [{ q: 'pinstirpes' }, { q: 'mudgaurds' }, { q: 'fendre', make: 'zundpap' }, { q: 'wipca' }];
+        const replies = await Promise.all(queries.map(large.search)).finally(large.close);
+        expect(currentSample(large.ctx)).toBeDefined();
+        expect(replies.map(({ corrected_query, items }) => [corrected_query, items.length])).toEqual([
+            ['pinstripes', 20],
+            ['mudguards', 20],
+            ['fender', 20],
+            ['wipac', 1]
+        ]);
     });
 
     test('are not sought in digits, in known words, or in a word that some listing has', async () => {

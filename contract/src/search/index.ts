@@ -5,4 +5,4 @@ export * from './ranges';
 export * from './scan';
 export * from './suggestions';
 export * from './typos';
-export { TERMS_VERSION } from './vocabulary';
+export { KNOWN_WORDS, TERMS_VERSION } from './vocabulary';

@@ -20,15 +20,19 @@ export function doubtfulWords(query: string): DoubtfulWord[] {
         .filter(({ word }) => !isKnownWord(singular(word)) && !isFiller({ text: word }));
 }
 
-/** Every word that is one typo away, likelier slips first: two letters swapped, one added, one dropped, one wrong. */
-export function wordsOneTypoFrom(word: string): string[] {
+/**
+ * Every word that is one typo away, likelier slips first: two letters swapped, one added, one dropped, one wrong.
+ * There are hundreds, so `isWanted` can thin them out early. It is given each in the singular.
+ */
+export function wordsOneTypoFrom(word: string, isWanted: (other: string) => boolean = () => true): string[] {
     const alphabet = [...(LATIN.includes(word.charAt(0)) ? LATIN : CYRILLIC)];
     const splits = Array.from({ length: word.length + 1 }, (_, at) => [word.slice(0, at), word.slice(at)] as const);
     const words = new Set<string>();
-    for (const [head, tail] of splits) words.add(head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
-    for (const [head, tail] of splits) words.add(head + tail.slice(1));
-    for (const [head, tail] of splits) for (const letter of alphabet) words.add(head + letter + tail);
-    for (const [head, tail] of splits) for (const letter of alphabet) words.add(head + letter + tail.slice(1));
+    const add = (other: string) => isWanted(singular(other)) && words.add(other);
+    for (const [head, tail] of splits) add(head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
+    for (const [head, tail] of splits) add(head + tail.slice(1));
+    for (const [head, tail] of splits) for (const letter of alphabet) add(head + letter + tail);
+    for (const [head, tail] of splits) for (const letter of alphabet) add(head + letter + tail.slice(1));
     words.delete(word);
     // One letter off FXRS is another motorcycle, while one letter off "cltch" is a clutch.
     const isCode = !hasVowel(word);

@@ -36,11 +36,12 @@ for (const entry of [...Object.values(sections).flat(), ...TOOTH_COUNTS]) {
     }
 }
 
-const words = new Set([...writtenWords].map(singular));
+/** Every name and every word of one, in the singular. */
+export const KNOWN_WORDS: ReadonlySet<string> = new Set([...meanings.keys(), ...[...writtenWords].map(singular)]);
 const motorcycles = new Set([...sections.makes, ...sections.models].flatMap(namesOf).map(keyOf));
 
 export const isName = (key: string): boolean => meanings.has(key);
-export const isKnownWord = (key: string): boolean => meanings.has(key) || words.has(key);
+export const isKnownWord = (key: string): boolean => KNOWN_WORDS.has(key);
 export const isWrittenWord = (word: string): boolean => writtenWords.has(word);
 export const namesMotorcycle = (key: string): boolean => motorcycles.has(key);
 export const sharedTerms = (key: string): readonly string[] => meanings.get(key) ?? [];

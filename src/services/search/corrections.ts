@@ -4,11 +4,12 @@ import {
     suffixTerm,
     wordsOneTypoFrom,
     wordTerms,
+    type Clause,
     type DoubtfulWord,
     type SearchFilters,
     type TextField
 } from '@vintage-parts/contract';
-import { sql } from 'kysely';
+import { CompiledQuery } from 'kysely';
 import type { Reader } from '../kernel';
 import { currentSample, listingsMeeting } from './sample';
 
@@ -18,33 +19,42 @@ const TEXT_FIELDS = ['q', 'make', 'model'] as const;
 const MOST_TYPOS = 3;
 const MOST_READINGS = 3;
 
-/**
- * Those of the choices whose terms some listing has, commonest first. The sample knows the common ones. Failing that
- * the index itself is asked, so a word counts from the moment its listing is approved.
- */
-async function inUse<Choice>(
-    ctx: Reader,
-    choices: Choice[],
-    termsOf: (choice: Choice) => readonly string[]
-): Promise<Choice[]> {
-    const terms = choices.map(termsOf);
-    const sample = currentSample(ctx);
-    let listings = sample ? terms.map((clause) => listingsMeeting(sample, clause)) : [];
-    if (choices.length && !listings.some(Boolean)) {
-        const { rows } = await sql<{ term: string; listings: number }>`
-            select * from search_terms_in_use(${[...new Set(terms.flat())]}::text[])`.execute(ctx.db);
-        const counts = new Map(rows.map((row) => [row.term, row.listings]));
-        listings = terms.map((clause) => Math.max(...clause.map((term) => counts.get(term) ?? 0)));
-    }
-    return choices
-        .map((choice, i) => ({ choice, listings: listings[i] ?? 0, meaning: terms[i] }))
-        .filter((used) => used.listings)
-        .filter(({ meaning }, i, all) => all.findIndex((other) => `${other.meaning}` === `${meaning}`) === i)
-        .sort((a, b) => b.listings - a.listings)
-        .map(({ choice }) => choice);
+/** Asks the index itself, so that a word counts from the moment its listing is approved. */
+async function countInIndex(ctx: Reader, clauses: Clause[]): Promise<number[]> {
+    if (!clauses.length) return [];
+    const asked = CompiledQuery.raw('select * from search_terms_in_use($1::text[])', [[...new Set(clauses.flat())]]);
+    const { rows } = await ctx.db.executeQuery<{ term: string; listings: number }>(asked);
+    const counts = new Map(rows.map((row) => [row.term, row.listings]));
+    return clauses.map((clause) => Math.max(...clause.map((term) => counts.get(term) ?? 0)));
 }
 
-const isUnused = async (ctx: Reader, terms: readonly string[]) => !(await inUse(ctx, [terms], () => terms)).length;
+async function isUnused(ctx: Reader, clause: Clause): Promise<boolean> {
+    const sample = currentSample(ctx);
+    return !(sample && listingsMeeting(sample, clause)) && !(await countInIndex(ctx, [clause]))[0];
+}
+
+/** The words in use that a typo could stand for, commonest first. The sample knows the common ones. */
+async function wordsMeant(ctx: Reader, { field, word }: Typo): Promise<string[]> {
+    const sample = currentSample(ctx);
+    const clauseOf = (other: string) => wordTerms(field, other);
+    const ranked = (words: string[], counts: number[]) =>
+        words
+            .map((other, i) => ({ other, listings: counts[i] ?? 0 }))
+            .filter(({ listings }) => listings)
+            .filter(
+                ({ other }, i, all) => all.findIndex((it) => `${clauseOf(it.other)}` === `${clauseOf(other)}`) === i
+            )
+            .sort((a, b) => b.listings - a.listings)
+            .map(({ other }) => other);
+
+    if (sample) {
+        const likely = wordsOneTypoFrom(word, sample.mayKnow);
+        const counts = likely.map((other) => listingsMeeting(sample, clauseOf(other)));
+        if (counts.some(Boolean)) return ranked(likely, counts);
+    }
+    const near = wordsOneTypoFrom(word);
+    return ranked(near, await countInIndex(ctx, near.map(clauseOf)));
+}
 
 /** The words that no listing has, last first, or null if there are too many to be slips. */
 async function typosIn(ctx: Reader, filters: SearchFilters): Promise<Typo[] | null> {
@@ -67,8 +77,8 @@ export async function corrections(ctx: Reader, filters: SearchFilters): Promise<
     const typos = await typosIn(ctx, filters);
     if (!typos?.length) return [];
     let mended = [filters];
-    for (const { field, word, start, end } of typos) {
-        const words = await inUse(ctx, wordsOneTypoFrom(word), (other) => wordTerms(field, other));
+    for (const typo of typos) {
+        const [{ field, start, end }, words] = [typo, await wordsMeant(ctx, typo)];
         const replace = (text = '', other: string) => text.slice(0, start) + other + text.slice(end);
         mended = words
             .flatMap((other) => mended.map((soFar) => ({ ...soFar, [field]: replace(soFar[field], other) })))

@@ -1,9 +1,10 @@
-import type { Clause } from '@vintage-parts/contract';
+import { KNOWN_WORDS, type Clause } from '@vintage-parts/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../config/database';
 import type { Reader } from '../kernel';
 import type { Axis, Position, Range } from './axes';
 import { addRows, noRows, type Rows, type RowSet } from './row-sets';
+import { sieveOf } from './sieve';
 
 /**
  * Some listings drawn at random, on which a search is tried to see how its matches lie. It only chooses between plans
@@ -19,6 +20,8 @@ export interface Sample {
     values: Record<Axis, Float64Array>;
     /** The rows that have each term. Terms that only one row has are left out. */
     terms: Map<string, { count: number; rows: Rows }>;
+    /** False for most words that neither these rows nor the vocabulary have. Takes a word in the singular. */
+    mayKnow(word: string): boolean;
 }
 
 const SAMPLE_SIZE = 48_000;
@@ -65,7 +68,8 @@ export async function drawSample(ctx: Reader, share: number): Promise<Sample> {
             seq: Float64Array.from(positions, ({ seq }) => seq).sort(),
             price: Float64Array.from(positions, ({ price }) => price)
         },
-        terms
+        terms,
+        mayKnow: sieveOf([...KNOWN_WORDS, ...[...terms.keys()].filter((term) => /^\p{L}+$/u.test(term))])
     };
 }
 
