@@ -35,20 +35,24 @@ function send(client: PoolClient, names: StatementNames, text: string, values: u
     });
 }
 
-/** Holds `begin` back, and sends it in one packet with the transaction's first statement. */
+/** Starts a statement of a transaction whose reply nobody reads. If it fails, the statement after it does. */
+export const NO_REPLY = '/* no reply */';
+
+/** Holds back `begin` and the statements that need no reply, and sends them in one packet with the next that does. */
 function lease(client: PoolClient, names: StatementNames): PostgresPoolClient {
-    let mustBegin = false;
+    const waiting: [text: string, values: unknown[]][] = [];
+    let inTransaction = false;
     async function query(text: string, values: unknown[]) {
-        if (text === 'begin') {
-            mustBegin = true;
-            return { rows: [] };
-        }
-        if (!mustBegin) return send(client, names, text, values);
-        mustBegin = false;
+        if (text === 'begin') inTransaction = true;
+        if (text === 'commit' || text === 'rollback') inTransaction = false;
+        // What was never sent needs no undoing, and its failure would hide the reason for the rollback.
+        if (text === 'rollback') waiting.length = 0;
+        waiting.push([text, values]);
+        if (inTransaction && (text === 'begin' || text.startsWith(NO_REPLY))) return { rows: [] };
         client.connection.stream.cork();
-        const both = Promise.all([send(client, names, 'begin', []), send(client, names, text, values)]);
+        const replies = Promise.all(waiting.splice(0).map((statement) => send(client, names, ...statement)));
         client.connection.stream.uncork();
-        return (await both)[1];
+        return (await replies).at(-1);
     }
     return { query, release: client.release } as unknown as PostgresPoolClient;
 }

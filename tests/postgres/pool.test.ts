@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { connectDatabase } from '../../src/config/database';
 import { createLogger } from '../../src/config/logger';
+import { insertRows, writeTogether } from '../../src/services/kernel';
 import { emptyDatabaseUrl } from '../support/database';
 
 let db;
@@ -24,6 +25,45 @@ test('a transaction that is empty, or fails at once, leaves its connection fit f
     await expect(db.transaction().execute((tx) => add(tx, 'x'))).rejects.toMatchObject({ code: '22P02' });
     await db.transaction().execute((tx) => add(tx, 2));
     expect(await stored()).toEqual([{ n: 2 }]);
+});
+
+describe('a write that waits for the next statement', () => {
+    const addLater = (to, n) => writeTogether({ db: to }, [insertRows('parts', [{ n }])]);
+
+    test('is seen by that statement, and is committed', async () => {
+        const seen = await db.transaction().execute(async (tx) => {
+            await addLater(tx, 1);
+            const rows = await tx.selectFrom('parts').selectAll().execute();
+            await addLater(tx, 2);
+            return rows;
+        });
+        expect([seen, await stored()]).toEqual([[{ n: 1 }], [{ n: 1 }, { n: 2 }]]);
+    });
+
+    test.each([
+        ['the commit', () => undefined],
+        ['another statement', (tx) => tx.deleteFrom('parts').where('n', '=', 9).execute()]
+    ])('fails the transaction with its own error when it travels with %s', async (_next, goOn) => {
+        const work = (n) => async (tx) => [await add(tx, 1), await addLater(tx, n), await goOn(tx)];
+        await expect(db.transaction().execute(work(1))).rejects.toMatchObject({ code: '23505' });
+        expect(await stored()).toEqual([]);
+        await db.transaction().execute(work(2));
+        expect(await stored()).toEqual([{ n: 1 }, { n: 2 }]);
+    });
+
+    test('is dropped when the work throws, and the work’s error is kept', async () => {
+        const work = async (tx) => {
+            for (const n of [1, 1]) await addLater(tx, n);
+            throw new Error('Refused');
+        };
+        await expect(db.transaction().execute(work)).rejects.toThrow('Refused');
+        expect(await stored()).toEqual([]);
+    });
+
+    test('does not wait outside a transaction', async () => {
+        await addLater(db, 1);
+        expect(await stored()).toEqual([{ n: 1 }]);
+    });
 });
 
 test('a prepared statement recovers after another process has added a column', async () => {

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { insertRows, updateRow, writeTogether } from '../../src/services/kernel';
+import { insertRows, tryUpdate, updateRow, writeTogether } from '../../src/services/kernel';
 import { emptyDatabase } from '../support/database';
 
 let db;
@@ -10,7 +10,7 @@ beforeEach(async () => {
 });
 afterAll(() => db.destroy());
 
-const write = (writes, returning?) => writeTogether({ db }, writes, returning);
+const write = (writes) => writeTogether({ db }, writes);
 const stored = () => db.selectFrom('parts').selectAll().orderBy('id').execute();
 
 test('rows may give different columns, and an undefined one takes its default where null does not', async () => {
@@ -27,19 +27,19 @@ test('rows may give different columns, and an undefined one takes its default wh
 
 test('an update changes only the row that matches, and only the fields that are given', async () => {
     await write([insertRows('parts', [{ id: 'a' }, { id: 'b' }])]);
-    const update = (match) => write([updateRow('parts', match, { order: undefined, qty: 5 })], 'id');
-    expect(await update({ id: 'a', qty: 2 })).toEqual([]);
-    expect(await update({ id: 'a', qty: undefined })).toEqual([]);
-    expect(await update({ id: 'a', qty: 1 })).toEqual([{ id: 'a' }]);
+    const update = (match) => tryUpdate({ db }, updateRow('parts', match, { order: undefined, qty: 5 }));
+    expect(await update({ id: 'a', qty: 2 })).toBe(false);
+    expect(await update({ id: 'a', qty: undefined })).toBe(false);
+    expect(await update({ id: 'a', qty: 1 })).toBe(true);
     expect(await stored()).toEqual([
         { id: 'a', order: 'none', qty: 5 },
         { id: 'b', order: 'none', qty: 1 }
     ]);
 });
 
-test('writes sent together succeed or fail as one, and the last gives its rows', async () => {
+test('writes sent together succeed or fail as one', async () => {
     const add = (id, qty) => insertRows('parts', [{ id, qty }]);
-    expect(await write([add('a', 2), add('b', 3)], '*')).toEqual([{ id: 'b', order: 'none', qty: 3 }]);
+    await write([add('a', 2), add('b', 3)]);
     await expect(write([add('c', 4), add('a', 5)])).rejects.toMatchObject({ code: '23505' });
     expect((await stored()).map(({ qty }) => qty)).toEqual([2, 3]);
 });

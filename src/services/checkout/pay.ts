@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Account } from '../accounts';
 import { withOrder } from '../escrow';
 import { assertValid, Refusal, writeTogether, type Context, type Tx } from '../kernel';
-import { isLeased, latestCharge, lease, newInstruction, type Instruction } from '../ledger';
+import { isLeased, latestCharge, lease, newInstruction, saveInstruction, type Instruction } from '../ledger';
 import { reserveStock } from '../listings';
 import { assertStep, changeOrder, requireParty, toOrder, type OrderRow } from '../orders';
 import { workCharge } from './charges';
@@ -37,12 +37,9 @@ async function rejoinCharge(tx: Tx, order: OrderRow): Promise<Move> {
 /** Reserves the stock and saves the charge. The gateway is called only after this has committed. */
 async function startCharge(tx: Tx, order: OrderRow, token: string): Promise<Move> {
     if (!(await reserveStock(tx, order))) return { to: 'wait for a rival' };
-    const writes = [
-        changeOrder(order, { reserving: true }).write,
-        newInstruction(tx, order, 'charge', { ...lease(tx), attempts: 1, target: token })
-    ];
-    const [charge] = await writeTogether<Instruction>(tx, writes, '*');
-    return { to: 'charge', charge: charge as Instruction };
+    const charge = newInstruction(tx, order, 'charge', { ...lease(tx), attempts: 1, target: token });
+    await writeTogether(tx, [changeOrder(order, { reserving: true }).write, saveInstruction(charge)]);
+    return { to: 'charge', charge };
 }
 
 async function report(ctx: Context, order: OrderRow): Promise<Order> {

@@ -1,5 +1,6 @@
 import { CompiledQuery, type Insertable, type Updateable } from 'kysely';
 import type { Row, Tables } from '../../config/tables';
+import { NO_REPLY } from '../../config/thrifty-pool';
 import type { Tx } from './context';
 
 /**
@@ -32,15 +33,21 @@ export function updateRow<Table extends keyof Tables>(
     };
 }
 
-/**
- * Sends writes as one statement, which saves a round trip for each, so none of them sees what another wrote. With
- * `returning`, gives the rows that the last one wrote.
- */
-export async function writeTogether<Result>({ db }: Tx, writes: Write[], returning?: '*' | 'id'): Promise<Result[]> {
-    if (!writes.length) return [];
+function statementOf(writes: Write[], before: string, after: string): CompiledQuery {
     const values: unknown[] = [];
     const texts = writes.map((write) => write((value) => `$${values.push(value)}`));
     const earlier = texts.slice(0, -1).map((text, n) => `write_${n} as (${text})`);
-    const clauses = [earlier.length ? `with ${earlier}` : '', texts.at(-1), returning ? `returning ${returning}` : ''];
-    return (await db.executeQuery<Result>(CompiledQuery.raw(clauses.join(' '), values))).rows;
+    return CompiledQuery.raw([before, earlier.length ? `with ${earlier}` : '', texts.at(-1), after].join(' '), values);
 }
+
+/**
+ * Makes writes as one statement, so none of them sees what another wrote. They travel with the transaction's next
+ * statement or its commit, and any failure is thrown there.
+ */
+export async function writeTogether({ db }: Tx, writes: Write[]): Promise<void> {
+    if (writes.length) await db.executeQuery(statementOf(writes, NO_REPLY, ''));
+}
+
+/** Makes an update now, and tells whether it found its row. */
+export const tryUpdate = async ({ db }: Tx, update: Write): Promise<boolean> =>
+    (await db.executeQuery(statementOf([update], '', 'returning id'))).rows.length > 0;

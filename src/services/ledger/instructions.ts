@@ -1,14 +1,14 @@
-import { sql, type Insertable } from 'kysely';
-import type { Row, Tables } from '../../config/tables';
+import { sql } from 'kysely';
+import type { Row } from '../../config/tables';
 import { PROVIDER_TIMEOUT_MS, withinDeadline } from '../../providers/deadline';
 import type { GatewayOutcome } from '../../providers/gateway';
 import {
     insertRows,
     retryTime,
     secondsAfter,
+    tryUpdate,
     updateRow,
     workDueRows,
-    writeTogether,
     type Context,
     type Reader,
     type Tx,
@@ -16,7 +16,7 @@ import {
 } from '../kernel';
 import { MOVEMENTS, type PricedOrder } from './entries';
 
-export type Instruction = Row<'gateway_instructions'>;
+export type Instruction = Omit<Row<'gateway_instructions'>, 'seq'>;
 
 /** `absent`: the gateway has never had this key, and it was not sent. `unknown`: there was no answer. */
 export type Answer = GatewayOutcome | { status: 'absent' | 'unknown' };
@@ -30,27 +30,32 @@ export const lease = (tx: Tx) => ({ leased: true, due_at: secondsAfter(tx.now, L
 export const isLeased = (instruction: Instruction, now: string): boolean =>
     instruction.leased && (instruction.due_at ?? now) > now;
 
-/** What the gateway will be asked to do. It is saved before the gateway is asked. */
-export function newInstruction(
+/** What the gateway will be asked to do. It must be saved before the gateway is asked. */
+export const newInstruction = (
     tx: Tx,
     order: PricedOrder,
     kind: Instruction['kind'],
-    fields: Partial<Insertable<Tables['gateway_instructions']>> = {}
-): Write {
-    return insertRows('gateway_instructions', [
-        {
-            order_id: order.id,
-            kind,
-            user_id: kind === 'payout' ? order.seller_id : order.buyer_id,
-            amount_cents: MOVEMENTS[kind].amount(order),
-            currency: order.currency,
-            status: 'pending',
-            due_at: tx.now,
-            created_at: tx.now,
-            ...fields
-        }
-    ]);
-}
+    fields: Partial<Instruction> = {}
+): Instruction => ({
+    id: crypto.randomUUID(),
+    order_id: order.id,
+    kind,
+    user_id: kind === 'payout' ? order.seller_id : order.buyer_id,
+    amount_cents: MOVEMENTS[kind].amount(order),
+    currency: order.currency,
+    target: null,
+    status: 'pending',
+    attempts: 0,
+    leased: false,
+    due_at: tx.now,
+    action_url: null,
+    reference: null,
+    failure: null,
+    created_at: tx.now,
+    ...fields
+});
+
+export const saveInstruction = (instruction: Instruction): Write => insertRows('gateway_instructions', [instruction]);
 
 export const workDueInstructions = (ctx: Context, work: (instruction: Instruction) => Promise<unknown>) =>
     workDueRows(
@@ -115,12 +120,8 @@ export async function recordAnswer(
                     due_at: retryTime(tx.now, instruction.attempts, maxWaitSeconds),
                     action_url: answer.status === 'pending' ? (answer.actionUrl ?? null) : undefined
                 };
-    const write = updateRow(
-        'gateway_instructions',
-        { id: instruction.id, status: 'pending' },
-        { ...changes, leased: false }
-    );
-    return (await writeTogether(tx, [write], 'id')).length > 0;
+    const unsettled = { id: instruction.id, status: 'pending' } as const;
+    return tryUpdate(tx, updateRow('gateway_instructions', unsettled, { ...changes, leased: false }));
 }
 
 export const latestCharge = ({ db }: Reader, orderId: string): Promise<Instruction | undefined> =>

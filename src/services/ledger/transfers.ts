@@ -5,13 +5,13 @@ import { SetupError } from '../../config/setup-error';
 import { lockUser } from '../accounts';
 import { transact, writeTogether, type Context, type Reader, type Tx, type Write } from '../kernel';
 import { ledgerEntries, type PricedOrder } from './entries';
-import { askGateway, lease, recordAnswer, newInstruction, type Instruction } from './instructions';
+import { askGateway, lease, recordAnswer, newInstruction, saveInstruction, type Instruction } from './instructions';
 
 type PaidOrder = PricedOrder & { payment_ref: string | null; tracking_number: string | null };
 
 /** Its key follows from the order, so a database restored from an older back-up cannot make the transfer twice. */
-const newTransfer: typeof newInstruction = (tx, order, kind, fields) =>
-    newInstruction(tx, order, kind, { id: derivedId(kind, order.id), ...fields });
+const newTransfer = (tx: Tx, order: PaidOrder, kind: 'refund' | 'payout', fields?: Partial<Instruction>): Write =>
+    saveInstruction(newInstruction(tx, order, kind, { id: derivedId(kind, order.id), ...fields }));
 
 export const releaseToSeller = (tx: Tx, order: PaidOrder): Write[] => [
     ledgerEntries(tx, order, ['release', 'seller_share', 'forwarder_share', 'fee']),
@@ -117,12 +117,12 @@ export async function retryTransfers(ctx: Context, orderId: string): Promise<Ins
             .execute();
         if (!waiting.length) throw new SetupError(`Order ${orderId} has no refund or payout waiting for the operator.`);
         const order = await orderOf(tx, orderId);
-        const retry = ({ id, kind }: Pick<Instruction, 'id' | 'kind'>) => {
+        const again = waiting.map(({ id, kind }) => {
             const target = kind === 'refund' ? order.payment_ref : null;
-            const fields = { id: derivedId('retry', id), ...lease(tx), attempts: 1, target };
-            return writeTogether<Instruction>(tx, [newInstruction(tx, order, kind, fields)], '*');
-        };
-        return (await Promise.all(waiting.map(retry))).flat();
+            return newInstruction(tx, order, kind, { id: derivedId('retry', id), ...lease(tx), attempts: 1, target });
+        });
+        await writeTogether(tx, again.map(saveInstruction));
+        return again;
     });
     for (const retry of retries) await workTransfer(ctx, retry);
     const ids = retries.map(({ id }) => id);
