@@ -3,6 +3,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { realTime } from '../../config/clock';
 import type { Database } from '../../config/database';
 import { fixedQuery } from '../../config/fixed-query';
+import { fromJson, jsonRow } from '../../config/json-row';
 import type { Reader } from '../kernel';
 import { toUser, type Account, type Actor } from './users';
 
@@ -29,17 +30,16 @@ const selectSession = fixedQuery((db: Database, { tokenHash }: { tokenHash: stri
     db
         .selectFrom('sessions')
         .innerJoin('users', 'users.id', 'sessions.user_id')
-        .selectAll('users')
-        .select(['by_link', 'sessions.created_at as signed_in_at'])
+        .select([jsonRow('users'), 'by_link', 'sessions.created_at as signed_in_at'])
         .where('token_hash', '=', tokenHash)
 );
 
 export async function findActor({ db }: Reader, token: string): Promise<Actor | null> {
     const tokenHash = hashToken(token);
-    const [row] = await selectSession(db, { tokenHash });
-    if (!row || row.deleted_at || row.signed_in_at < hoursAgo(SESSION_HOURS)) return null;
-    const { by_link, signed_in_at, ...account } = row;
-    return { ...account, session: { tokenHash, freshFromLink: by_link && signed_in_at > hoursAgo(FRESH_LINK_HOURS) } };
+    const [found] = await selectSession(db, { tokenHash });
+    if (!found || found.row.deleted_at || found.signed_in_at < hoursAgo(SESSION_HOURS)) return null;
+    const freshFromLink = found.by_link && found.signed_in_at > hoursAgo(FRESH_LINK_HOURS);
+    return { ...fromJson(found.row), session: { tokenHash, freshFromLink } };
 }
 
 export async function signOut({ db }: Reader, actor: Actor): Promise<void> {

@@ -1,6 +1,7 @@
 import { nextTimer, reminderTimes, type OrderParty } from '@vintage-parts/contract';
 import type { Database } from '../../config/database';
 import { fixedQuery } from '../../config/fixed-query';
+import { fromJson, jsonRow } from '../../config/json-row';
 import type { Row } from '../../config/tables';
 import type { Account } from '../accounts';
 import { notFound, Refusal, updateRow, writeTogether, type Reader, type Tx } from '../kernel';
@@ -28,17 +29,18 @@ export type OrderChanges = Partial<
     >
 >;
 
-const selectOrder = (db: Database, { id }: { id: string }) => db.selectFrom('orders').selectAll().where('id', '=', id);
-const selectLocked = fixedQuery((db: Database, key: { id: string }) => selectOrder(db, key).forNoKeyUpdate());
+const orderQuery = (db: Database, { id }: { id: string }) =>
+    db.selectFrom('orders').select(jsonRow('orders')).where('id', '=', id);
+const selectOrder = fixedQuery(orderQuery);
+const selectLocked = fixedQuery((db: Database, key: { id: string }) => orderQuery(db, key).forNoKeyUpdate());
 
-export const readOrder = ({ db }: Reader, id: string): Promise<OrderRow> =>
-    selectOrder(db, { id }).executeTakeFirstOrThrow(() => notFound('order'));
-
-export async function lockOrder({ db }: Tx, id: string): Promise<OrderRow> {
-    const [order] = await selectLocked(db, { id });
-    if (!order) throw notFound('order');
-    return order;
+function foundOrder([found]: { row: OrderRow }[]): OrderRow {
+    if (!found) throw notFound('order');
+    return fromJson(found.row);
 }
+
+export const readOrder = ({ db }: Reader, id: string): Promise<OrderRow> => selectOrder(db, { id }).then(foundOrder);
+export const lockOrder = ({ db }: Tx, id: string): Promise<OrderRow> => selectLocked(db, { id }).then(foundOrder);
 
 /** The reminders that have not been sent, earliest first. */
 export const unsentReminders = (order: OrderRow) =>

@@ -14,6 +14,7 @@ import {
 import { sql } from 'kysely';
 import type { Database } from '../../config/database';
 import { fixedQuery } from '../../config/fixed-query';
+import { fromJson } from '../../config/json-row';
 import type { Row } from '../../config/tables';
 import { withoutSeq, type Reader } from '../kernel';
 import type { Instruction } from '../ledger';
@@ -49,11 +50,7 @@ const selectRelated = fixedQuery((db: Database, order: OrderRow) => {
     return { compile: () => query.compile(db) };
 });
 
-/** Times inside JSON come in PostgreSQL's own spelling. */
-const asRecord = <Item extends { seq: number; created_at: string }>(row: Item) => ({
-    ...withoutSeq(row),
-    created_at: toTimestamp(row.created_at)
-});
+const asRecord = <Item extends { seq: number }>(row: Item) => fromJson(withoutSeq(row));
 
 export function toCheck(ctx: Reader, row: Row<'shipment_checks'>): ShipmentCheck {
     const { due_at, ...check } = asRecord(row);
