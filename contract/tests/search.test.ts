@@ -193,6 +193,10 @@ const KINDS = {
         ['Cylinder, bored', 'barrel | jug', 'head'],
         ['Crash bars', 'bars | engine guard', 'handlebar'],
         ['Saddle bags', 'saddle | panniers', 'seat'],
+        ['Exhaust valve seat', 'valve seat | valve seats | seat', 'saddle'],
+        ['Dual seat', 'saddle | seat', 'valve seat'],
+        ['Light alloy rim', 'light alloy rim | alloy rim | aluminium rim', 'lamp'],
+        ['Feeler gauge', 'feeler gauge | gauges', 'clock'],
         ['Starter motor', 'motor', 'engine'],
         ['CBR900RR lever', 'cbr 900 rr', 'rear']
     ],

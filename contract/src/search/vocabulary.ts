@@ -10,12 +10,14 @@ const SERIES_WITH_VOWELS = new Set(['atc', 'ets', 'etz', 'fxe', 'fxef', 'wla', '
 /** Sprocket sizes, from 10 up because 3T to 6T are Triumphs. */
 const TOOTH_COUNTS = Array.from({ length: 70 }, (_, i) => `${i + 10}t, ${i + 10} tooth, ${i + 10} teeth`);
 
-const namesOf = (entry: string) => entry.split(',').map(piecesOf);
+const namesOf = (entry: string) => entry.replaceAll('!', '').split(',').map(piecesOf);
 
 /** Each name, with the terms that it shares with its synonyms. A name in two entries does not link the others. */
 const meanings = new Map<string, string[]>();
 /** The terms that a word marked with "?" does not have inside a longer name: a cam chain is no camshaft. */
 const meaningsAlone = new Map<string, string[]>();
+/** The names in which a word, marked with "!" there, has no synonyms: a valve seat is no saddle. */
+const literalIn = new Map<string, Set<string>>();
 const writtenWords = new Set<string>();
 /** Each name under its first letters. */
 const spellings = new Map<string, { text: string; firstWord: string; key: string }[]>();
@@ -27,6 +29,9 @@ for (const entry of [...Object.values(sections).flat(), ...TOOTH_COUNTS]) {
     for (const key of keys) meanings.set(key, [...(meanings.get(key) ?? []), ...shared]);
     for (const key of (entry.match(/\w+(?=\?)/g) ?? []).map(singular)) {
         meaningsAlone.set(key, [...(meaningsAlone.get(key) ?? []), ...shared]);
+    }
+    for (const key of (entry.match(/\w+(?=!)/g) ?? []).map(singular)) {
+        literalIn.set(key, new Set([...(literalIn.get(key) ?? []), ...keys]));
     }
     for (const name of names) {
         for (const { text } of name) if (text.length > 2) writtenWords.add(text);
@@ -46,9 +51,9 @@ export const isWrittenWord = (word: string): boolean => writtenWords.has(word);
 export const namesMotorcycle = (key: string): boolean => motorcycles.has(key);
 export const sharedTerms = (key: string): readonly string[] => meanings.get(key) ?? [];
 
-const standsInName = (pieces: readonly Piece[], at: number) =>
+const standsIn = (names: Pick<Set<string>, 'has'>, pieces: readonly Piece[], at: number) =>
     [pieces.slice(Math.max(at - 1, 0), at + 1), pieces.slice(at, at + 2)].some(
-        (pair) => pair[1] && pair[1].gap !== 'stop' && isName(keyOf(pair))
+        (pair) => pair[1] && pair[1].gap !== 'stop' && names.has(keyOf(pair))
     );
 
 /** The terms that the word at `at`, whose key is `key`, shares with its synonyms in this place. */
@@ -56,16 +61,16 @@ export function sharedTermsAt(pieces: readonly Piece[], at: number, key: string)
     // The RR of CBR900RR is not the rear.
     const isGlued = key.length <= 2 && (pieces[at]?.gap === 'none' || pieces[at + 1]?.gap === 'none');
     if (isGlued && !namesMotorcycle(key)) return [];
-    const alone = meaningsAlone.get(key);
-    return alone && standsInName(pieces, at)
-        ? sharedTerms(key).filter((term) => !alone.includes(term))
-        : sharedTerms(key);
+    const [shared, alone, literal] = [sharedTerms(key), meaningsAlone.get(key), literalIn.get(key)];
+    if (literal && standsIn(literal, pieces, at)) return [];
+    return alone && standsIn(meanings, pieces, at) ? shared.filter((term) => !alone.includes(term)) : shared;
 }
 
 /** The terms by which a listing that says `key`, or anything that means the same, is found. */
 export function termsMeaning(key: string): readonly string[] {
     const shared = sharedTerms(key);
-    return shared.length > (meaningsAlone.get(key)?.length ?? 0) ? shared : [...shared, key];
+    const alwaysShares = shared.length > (meaningsAlone.get(key)?.length ?? 0) && !literalIn.has(key);
+    return alwaysShares ? shared : [...shared, key];
 }
 
 /** The terms of the names that begin this way. "mudgu" leads to fender, but "cap" does not lead to condenser. */
