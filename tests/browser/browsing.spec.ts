@@ -88,6 +88,21 @@ test('a buyer searches, filters, looks through the photos and comes back to the 
     await app.sees('Filters · 1');
 });
 
+test('a thumbnail answers a tap that comes before the page has been measured', async ({ market, openAs }) => {
+    const listing = await market.listing(await market.seller(), {}, 3);
+    const app = await openAs(await market.buyer());
+    // As on a slow device, sizes are reported late.
+    await app.page.addInitScript(() => {
+        const Observer = window.ResizeObserver;
+        window.ResizeObserver = function (report) {
+            return new Observer((...changes) => setTimeout(report, 2000, ...changes));
+        };
+    });
+    await app.page.goto(`${market.url}/listings/${listing.id}`);
+    await app.tap('Show photo 2');
+    await app.sees('2 / 3');
+});
+
 test('a slow drag past half a photo turns it, and so does a flick, by one however hard', async ({ market, openAs }) => {
     const listing = await market.listing(await market.seller(), {}, 5);
     const app = await openAs(await market.buyer(), `/listings/${listing.id}`);

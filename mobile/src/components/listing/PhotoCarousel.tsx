@@ -14,6 +14,17 @@ const THUMBNAIL_STEP = THUMBNAIL + 2 * SPACE.xs;
 const FLICK_SPEED = 300;
 
 /**
+ * A browser's first frame can be timed before the tap. The carousel's own curve then moves backwards, which it takes for
+ * a pull past the end, and it springs back.
+ */
+function easeOut(time: number): number {
+    'worklet';
+    return 1 - (1 - Math.max(0, time)) ** 4;
+}
+
+const TURN = { type: 'timing', duration: 400, easing: easeOut } as const;
+
+/**
  * The carousel's own paging goes by speed alone, and takes back even a full drag that slows to a stop. So it snaps to
  * the nearest photo, and this adds the flick that turns exactly one.
  */
@@ -36,6 +47,7 @@ function useFlick(carousel: RefObject<CarouselRef | null>) {
     return {
         snapMode: 'nearest',
         snapMomentum: 0,
+        animation: TURN,
         overscrollEnabled: false,
         progress,
         onConfigurePanGesture: configure
@@ -45,7 +57,9 @@ function useFlick(carousel: RefObject<CarouselRef | null>) {
 export function PhotoCarousel({ photos }: { photos: { url: string; thumbnail_url: string | null }[] }) {
     const styles = useStyles();
     const window = useWindowDimensions();
-    const height = Math.min((Math.min(window.width, SIZE.readable) - 2 * SPACE.md) / ASPECT, window.height / 2);
+    // Without a width to start from, the carousel ignores taps and drags until it has been measured.
+    const width = Math.round(Math.min(window.width, SIZE.readable) - 2 * SPACE.md);
+    const height = Math.min(width / ASPECT, window.height / 2);
     const carousel = useRef<CarouselRef>(null);
     const strip = useRef<ScrollView>(null);
     const paging = useFlick(carousel);
@@ -62,7 +76,7 @@ export function PhotoCarousel({ photos }: { photos: { url: string; thumbnail_url
                     data={photos}
                     loop={false}
                     scrollEnabled={photos.length > 1}
-                    style={{ width: '100%', height }}
+                    style={{ width, maxWidth: '100%', height }}
                     {...paging}
                     onScrollStart={() => (dragging.current = true)}
                     onSnapToItem={(index) => {
