@@ -3,6 +3,7 @@ import { removeOldQuotes, workCharge } from '../services/checkout';
 import { sweepOrders } from '../services/escrow';
 import type { Context } from '../services/kernel';
 import { workDueInstructions, workTransfer } from '../services/ledger';
+import { reindexCatalogue } from '../services/listings';
 import { mailNotifications } from '../services/notifications';
 import { maintainSearch, notifySavedSearches } from '../services/search';
 import { pollForwarder, pollIfUncollected } from '../services/shipping';
@@ -30,6 +31,7 @@ export const JOBS = {
     matches: { schedule: OFTEN, run: notifySavedSearches },
     links: { schedule: OFTEN, run: mailMagicLinks },
     mail: { schedule: OFTEN, run: mailNotifications },
+    reindex: { schedule: EACH_MINUTE, run: reindexCatalogue },
     search: { schedule: EACH_MINUTE, run: maintainSearch },
     cleanup: {
         schedule: EACH_MINUTE,

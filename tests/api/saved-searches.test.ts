@@ -1,4 +1,5 @@
-import { notifySavedSearches, refreshSearchIndex } from '../../src/services/search';
+import { reindexCatalogue } from '../../src/services/listings';
+import { notifySavedSearches } from '../../src/services/search';
 import { openSearchMarket } from '../support/search-market';
 
 let market;
@@ -67,7 +68,7 @@ test('saved searches follow a change to the term rules', async () => {
     const buyer = await market.signIn();
     await save(buyer, { q: 'silencer' });
     await market.ctx.db.updateTable('saved_searches').set({ version: 'old', terms: 'obsolete' }).execute();
-    await refreshSearchIndex(market.ctx, async () => []);
+    await reindexCatalogue(market.ctx);
     const match = await market.list({ title: 'Muffler' });
     expect(await matchesOf(buyer)).toEqual([match.id]);
 });

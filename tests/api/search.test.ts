@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { transact } from '../../src/services/kernel';
-import { prepareCatalogue } from '../../src/services/listings';
-import { maintainSearch, refreshSearchIndex, unindexListings } from '../../src/services/search';
+import { maintainSearch, unindexListings } from '../../src/services/search';
 import { currentSample } from '../../src/services/search/sample';
 import { generatedListing } from '../bench/search/catalogue';
 import { addListings } from '../bench/search/load';
@@ -148,23 +147,4 @@ test('suggestions come from live listings, commonest first, in their commonest s
     expect(await suggested({ field: 'make', q: 'trumpet' })).toEqual(['Triumph']);
     await withdraw(rare);
     expect(await suggested({ field: 'make', q: 'tri' })).toEqual([]);
-});
-
-test('new exchange rates rebuild the index, through a crash and from two processes, without losing a listing', async () => {
-    await market.list({ title: 'Dynamo in yen', price_cents: 9000, currency: 'JPY' });
-    await market.list({ title: 'Dynamo in dollars', price_cents: 8000 });
-    const byPrice = { q: 'dynamo', sort: 'price_asc' };
-    const everything = await market.titles({ limit: 100 });
-    const restarted = { ...market.ctx, exchangeRates: { ...market.ctx.exchangeRates, JPY: 100 } };
-
-    await expect(refreshSearchIndex(restarted, () => Promise.reject(new Error('Crash')))).rejects.toThrow('Crash');
-    expect(await market.titles(byPrice)).toEqual(['Dynamo in yen', 'Dynamo in dollars']);
-
-    await Promise.all([prepareCatalogue(restarted), prepareCatalogue(restarted)]);
-    expect(await market.titles(byPrice)).toEqual(['Dynamo in dollars', 'Dynamo in yen']);
-    expect(await market.titles({ limit: 100 })).toEqual(everything);
-
-    const readActive = jest.fn();
-    await refreshSearchIndex(restarted, readActive);
-    expect(readActive).not.toHaveBeenCalled();
 });

@@ -1,6 +1,6 @@
 export * from './editing';
 export * from './query';
-export * from './start-up';
 export * from './stock';
 export * from './store';
+export * from './upkeep';
 export * from './vetting';

@@ -1,7 +1,7 @@
 export { announceListing, notifySavedSearches } from './announcements';
 export { indexListing, indexListings, unindexListings, type SearchableListing } from './lifecycle';
 export { searchListings } from './query';
-export { refreshSearchIndex } from './rebuild';
+export { rebuildStaleRows } from './rebuild';
 export { maintainSearch } from './sample';
-export { deleteSavedSearch, forgetSavedSearches, listSavedSearches, saveSearch } from './saved';
+export { deleteSavedSearch, forgetSavedSearches, listSavedSearches, refreshSavedSearches, saveSearch } from './saved';
 export { suggestNames } from './suggestions';

@@ -1,11 +1,4 @@
-import {
-    nameTerms,
-    searchEntry,
-    TERMS_VERSION,
-    type CompleteContent,
-    type ExchangeRates,
-    type SearchCard
-} from '@vintage-parts/contract';
+import { nameTerms, searchEntry, TERMS_VERSION, type CompleteContent, type SearchCard } from '@vintage-parts/contract';
 import { sql } from 'kysely';
 import { createHash } from 'node:crypto';
 import type { Reader, Tx } from '../kernel';
@@ -23,10 +16,10 @@ export interface SearchableListing extends CompleteContent {
 /** Raise this when a row of the index is made differently. */
 const ROW_FORMAT = 1;
 
-/** Rows of another version are made again at start-up. */
-export const indexVersion = (rates: ExchangeRates): string =>
+/** Stands for all that goes into a row beside its listing: the rules, and the exchange rate of its currency. */
+export const indexVersion = (rate?: number): string =>
     createHash('sha256')
-        .update(JSON.stringify([ROW_FORMAT, TERMS_VERSION, Object.entries(rates).sort()]))
+        .update(JSON.stringify([ROW_FORMAT, TERMS_VERSION, rate]))
         .digest('base64url')
         .slice(0, 7);
 
@@ -42,14 +35,13 @@ export async function indexListings(
     listings: SearchableListing[]
 ): Promise<void> {
     if (!listings.length) return;
-    const version = indexVersion(exchangeRates);
     const rows = listings.map((listing) => {
         const { terms, fitments, price } = searchEntry(listing, exchangeRates);
         const position = { seq: listing.publish_seq, price };
         return {
             ...position,
             listing_id: listing.id,
-            version,
+            version: indexVersion(exchangeRates[listing.currency]),
             card: JSON.stringify(cardOf(listing)),
             fitments: sql<string[]>`${fitments.map(tsvectorOf)}::text[]::tsvector[]`,
             terms: tsvectorOf([...terms, ...nameTerms(listing), ...positionTerms(position)])

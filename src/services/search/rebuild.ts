@@ -1,30 +1,27 @@
 import { sql } from 'kysely';
 import { transact, type Context, type Tx } from '../kernel';
 import { indexListings, indexVersion, type SearchableListing } from './lifecycle';
-import { maintainSearch } from './sample';
-import { refreshSavedSearches } from './saved';
 
-/** Reads active listings in the order of `publish_seq`, and locks them against change. */
-export type ActiveListings = (tx: Tx, afterSeq: number, limit: number) => Promise<SearchableListing[]>;
+/** Reads those of these listings that are active, and locks them against change. */
+type ActiveListings = (tx: Tx, ids: string[]) => Promise<SearchableListing[]>;
 
-const BATCH = 200;
+const BATCH = 100;
 
-/** Makes one batch of rows afresh, and returns how far it came, or null when none was left. */
-async function rebuildBatch(tx: Tx, readActive: ActiveListings, stale: string, after: number): Promise<number | null> {
-    // Processes that start together take turns, and each goes on from where the last one stopped.
+/** Makes one batch of rows afresh, and returns how far it came, or undefined when none was left. */
+async function rebuildBatch(tx: Tx, readActive: ActiveListings, version: string, after: number) {
+    // Processes take turns, and each goes on from where the last one stopped.
     await sql`select pg_advisory_xact_lock(hashtext('search_index'))`.execute(tx.db);
-    const first = await tx.db
+    const stale = await tx.db
         .selectFrom('search_index')
-        .select('seq')
-        .where('version', '=', stale)
+        .select(['seq', 'listing_id'])
+        .where('version', '=', version)
         .where('seq', '>', after)
         .orderBy('seq')
-        .limit(1)
-        .executeTakeFirst();
-    if (!first) return null;
-    const listings = await readActive(tx, first.seq - 1, BATCH);
-    await indexListings(tx, listings);
-    return listings.at(-1)?.publish_seq ?? first.seq;
+        .limit(BATCH)
+        .execute();
+    const ids = stale.map(({ listing_id }) => listing_id);
+    await indexListings(tx, await readActive(tx, ids));
+    return stale.at(-1)?.seq;
 }
 
 async function* storedVersions({ db }: Context): AsyncGenerator<string> {
@@ -36,19 +33,19 @@ async function* storedVersions({ db }: Context): AsyncGenerator<string> {
 }
 
 /**
- * Makes again whatever was made with other term rules or exchange rates. Rows are replaced in place and each carries
- * its version, so every listing stays findable throughout, and the next start finishes what a crash left.
+ * Makes again, for up to `mostMs`, the rows that were made with other term rules or another exchange rate. They are
+ * replaced in place and each carries its version, so every listing stays findable and a later run does the rest.
  */
-export async function refreshSearchIndex(ctx: Context, readActive: ActiveListings): Promise<void> {
-    const current = indexVersion(ctx.exchangeRates);
+export async function rebuildStaleRows(ctx: Context, readActive: ActiveListings, mostMs: number): Promise<void> {
+    const current = Object.values(ctx.exchangeRates).map((rate) => indexVersion(rate));
+    const stopAt = Date.now() + mostMs;
     for await (const version of storedVersions(ctx)) {
-        if (version === current) continue;
-        ctx.log.info('Rebuilding the search index, because its terms or the exchange rates have changed');
-        for (let reached: number | null = 0; reached !== null && !ctx.stopping.aborted;) {
+        if (current.includes(version)) continue;
+        ctx.log.info('Indexing listings again, because the search terms or an exchange rate have changed');
+        for (let reached: number | undefined = 0; reached !== undefined;) {
             const after: number = reached;
             reached = await transact(ctx, (tx) => rebuildBatch(tx, readActive, version, after));
+            if (ctx.stopping.aborted || Date.now() >= stopAt) return;
         }
     }
-    await refreshSavedSearches(ctx);
-    await maintainSearch(ctx);
 }

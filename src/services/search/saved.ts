@@ -18,7 +18,7 @@ import { tsqueryOf } from './text-search';
 
 const COLUMNS = ['id', 'user_id', 'filters', 'created_at'] as const;
 /** Saved searches do not depend on the exchange rates. */
-const VERSION = indexVersion({});
+const VERSION = indexVersion();
 
 const ownSearches = ({ db }: Reader, userId: string) =>
     db.selectFrom('saved_searches').select(COLUMNS).where('user_id', '=', userId);
