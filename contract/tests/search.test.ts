@@ -58,6 +58,7 @@ const KINDS = {
         ['Washer 90417-360-000', '90417-360 | 90417 360 000', '360 | washer 360'],
         ['Cover 11341 MCA 000', '11341-MCA | 11341-mca-000', '11341-MCA-010'],
         ['Weight 20G 4KG-25398-10-00', '4KG 25398 10 00 | 4KG 25398 10', '4KG 25398 20 00 | 4KG 25398 10 10'],
+        ['Lever 4CC-36766-00-00', '4CC 36766 00 | 4cc3676600', '4 36766 00 | 4CC 36766 01'],
         ['Seal 509/21380/09', '509-21380-09', '509-21380-00'],
         ['Ball 96211-20000', '96211-20000-00', '96211-20000-01'],
         ['Gasket 5X4 11351 00', '5X4-11351-00-00 | 5x41135100 | 5x4', '5X4-11351-01'],
@@ -181,6 +182,7 @@ const KINDS = {
         ['O-ring', 'oring | o ring | O-rings | ring', 'piston ring'],
         ['Piston ring O/S', 'oversize ring', 'O-ring | o ring | oring'],
         ['Batteries, boxes, lenses and bushes', 'battery | box | lens | bushing | batteri', 'bus stop'],
+        ['Primary chaincase', 'primary cover | chain case', 'timing cover'],
         ['Condenser', 'capacitor', 'cap'],
         ['Cover for K2', 'cover k2 | cover for the k2', 'fork'],
         ['Cover, 12V', '12 volt | 12v', '6v'],
@@ -212,6 +214,7 @@ const KINDS = {
         [{ make: 'Harley-Davidson' }, 'harley | H-D | hd | harleydavidson', 'honda'],
         [{ make: 'Harley' }, 'harley davidson | Harley-Davidson', 'davidson'],
         [{ make: 'Guzzi' }, 'moto guzzi | motoguzzi', 'moto morini'],
+        [{ make: 'Ariel', model: 'Square Four' }, 'squariel | SQ4 | square 4', 'sq3'],
         [{ make: 'BMW' }, 'beemer', 'beezer']
     ],
     'accents and scripts': [

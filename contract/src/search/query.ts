@@ -34,7 +34,8 @@ const MOST_PIECES = 200;
 /** Sellers mostly leave these units out: 650cc finds a Triumph 650, and "19 inch" a 19" rim. */
 const isOptionalUnit = (piece: Piece, at: number, pieces: readonly Piece[]) =>
     (/^(?:cc|inch|inches)$/.test(piece.text) || (piece.text === 'in' && !piece.separator)) &&
-    /\d$/.test(pieces[at - 1]?.text ?? '') &&
+    // No engine is as small as the 4CC that starts some of Yamaha's numbers.
+    (piece.text === 'cc' ? /\d\d$/ : /\d$/).test(pieces[at - 1]?.text ?? '') &&
     !isTight(pieces[at + 1]);
 
 /** Whether the query ends in one or two letters that follow a model after a space. */
