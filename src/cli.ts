@@ -1,24 +1,30 @@
-#!/usr/bin/env node
 import { formatMoney } from '@vintage-parts/contract';
 import { Command, InvalidArgumentError } from 'commander';
-import { existsSync } from 'node:fs';
 import { printBooks } from './books-report';
 import { connectDatabase } from './config/database';
 import { createLogger } from './config/logger';
-import { LIVE_ENVIRONMENT, readEnvironment, SANDBOX_ENVIRONMENT } from './config/settings';
+import {
+    LIVE_ENVIRONMENT,
+    readEnvironment,
+    SANDBOX_DEFAULTS,
+    SANDBOX_ENVIRONMENT,
+    type SandboxOptions
+} from './config/settings';
 import { SetupError } from './config/setup-error';
 import { openLive } from './live';
 import { checkForwarder, checkGateway, type Finding } from './providers/conformance';
 import { assertWritable } from './providers/files';
 import { loadForwarder, loadGateway } from './providers/operator-module';
 import { id } from './routes/fields';
-import { databaseFolder, openSandbox, runSandbox, SANDBOX_DEFAULTS, type SandboxOptions } from './sandbox';
 import { runServer } from './server';
 import { setReviewer } from './services/accounts';
 import type { Context } from './services/kernel';
 import { retryTransfers } from './services/ledger';
 
 const stop = new AbortController();
+
+// It is built as a file of its own, which the live service never loads.
+const loadSandbox = () => import('./sandbox/index.js');
 
 function stopOnSignal(): void {
     for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stop.abort());
@@ -48,7 +54,9 @@ async function openExisting({ data }: { data: string }): Promise<Context> {
             )
             .finally(() => db.destroy());
         if (mode === 'live') return openLive(readEnvironment(LIVE_ENVIRONMENT), stop.signal);
-    } else if (!existsSync(databaseFolder(data))) {
+    }
+    const { holdsSandbox, openSandbox } = await loadSandbox();
+    if (!env.DATABASE_URL && !holdsSandbox(data)) {
         throw new SetupError(`There is no sandbox in ${data}. Give its folder with --data, or set DATABASE_URL.`);
     }
     return openSandbox(env, { ...SANDBOX_DEFAULTS, data }, stop.signal);
@@ -64,8 +72,9 @@ withData(program.command('sandbox'))
     .option('--host <host>', 'the address to listen on', SANDBOX_DEFAULTS.host)
     .option('--empty', 'add no sample data')
     .option('--no-rate-limit', 'turn the rate limits off')
-    .action((options: SandboxOptions) => {
+    .action(async (options: SandboxOptions) => {
         stopOnSignal();
+        const { openSandbox, runSandbox } = await loadSandbox();
         const env = readEnvironment(SANDBOX_ENVIRONMENT);
         return using(openSandbox(env, options, stop.signal), (ctx) => runSandbox(ctx, env, options));
     });

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT, run, unlessCurrent } from './run.mjs';
 
@@ -12,15 +12,26 @@ export const install = () =>
 export async function buildServer() {
     const { build } = await import('esbuild');
     const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
+    rmSync(join(ROOT, 'dist/server'), { recursive: true, force: true });
     await build({
         absWorkingDir: ROOT,
-        entryPoints: { cli: 'src/cli.ts', 'shrink-process': 'src/services/uploads/shrink-process.ts' },
-        outdir: 'dist',
+        entryPoints: {
+            cli: 'src/cli.ts',
+            sandbox: 'src/sandbox/index.ts',
+            'shrink-process': 'src/services/uploads/shrink-process.ts'
+        },
+        outdir: 'dist/server',
         bundle: true,
+        // Only ES modules can be split, and splitting keeps the sandbox out of the live service.
+        format: 'esm',
+        splitting: true,
+        outExtension: { '.js': '.mjs' },
         platform: 'node',
         target: 'node20',
+        banner: { js: "import { createRequire } from 'node:module'; const require = createRequire(import.meta.url);" },
         external: [...Object.keys(dependencies), 'vintage-parts']
     });
+    writeFileSync(join(ROOT, 'dist/cli.js'), "#!/usr/bin/env node\nimport('./server/cli.mjs');\n", { mode: 0o755 });
 }
 
 /** JSON Schemas of the API's replies, by call, for the OpenAPI page. */

@@ -16,6 +16,16 @@ export interface Settings {
     passwordCost: number;
 }
 
+export interface SandboxOptions {
+    port: number;
+    host: string;
+    data: string;
+    empty?: boolean;
+    rateLimit: boolean;
+}
+
+export const SANDBOX_DEFAULTS: SandboxOptions = { port: 3000, host: '127.0.0.1', data: '.sandbox', rateLimit: true };
+
 const text = (what: string) => z.string(`is missing: ${what}`);
 const url = (protocol: RegExp, what: string) => text(what).pipe(z.url({ protocol, error: `must be ${what}` }));
 const wholeNumber = (min: number, max: number) => {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { simpleParser } from 'mailparser';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -9,6 +9,7 @@ import { pino } from 'pino';
 import { SMTPServer } from 'smtp-server';
 import { connectDatabase } from '../../src/config/database';
 import { prepareDatabase } from '../../src/config/migrate';
+import { packagePath } from '../../src/config/paths';
 import { emptyDatabaseUrl } from '../support/database';
 import { command, PROVIDER_MODULES, startLive, until } from '../support/live-process';
 import { PASSWORD } from '../support/market';
@@ -105,6 +106,15 @@ test('has no sandbox account or route', async () => {
     for (const call of ['POST /sandbox/clock', 'GET /sandbox/mail', 'GET /sandbox/payments']) {
         expect((await one.market.attempt(null, call)).status).toBe(404);
     }
+});
+
+test('runs with the sandbox’s code deleted', async () => {
+    // Inside the package, so that the copy finds its dependencies.
+    const copy = packagePath('.cache', `release-${process.pid}`);
+    for (const name of ['cli.js', 'server']) cpSync(packagePath('dist', name), join(copy, name), { recursive: true });
+    rmSync(join(copy, 'server/sandbox.mjs'));
+    const live = await startLive(env, join(copy, 'cli.js')).finally(() => rmSync(copy, { recursive: true }));
+    expect((await live.market.buyer().finally(live.stop)).address.city).toBe('Dayton');
 });
 
 test('reports its health, with security headers', async () => {

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { pino } from 'pino';
 import { connectDatabase } from '../../src/config/database';
-import { openPglite } from '../../src/config/embedded-database';
+import { openPglite } from '../../src/sandbox/embedded-database';
 
 const log = pino({ level: 'silent' });
 

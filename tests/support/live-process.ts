@@ -22,16 +22,16 @@ export async function until(ask) {
 }
 
 /** Runs the built command line with these settings and no others. */
-export function command(args, env = {}) {
-    const child = spawn(process.execPath, [CLI, ...args], { env });
+export function command(args, env = {}, cli = CLI) {
+    const child = spawn(process.execPath, [cli, ...args], { env });
     let output = '';
     for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
     return { child, output: () => output, ended: once(child, 'close').then(([code]) => ({ code, output })) };
 }
 
-export async function startLive(env) {
+export async function startLive(env, cli = CLI) {
     const port = await freePort();
-    const { child, output, ended } = command(['serve'], { ...env, PORT: String(port) });
+    const { child, output, ended } = command(['serve'], { ...env, PORT: String(port) }, cli);
     await until(() => output().includes('"Ready"') || child.exitCode !== null);
     if (child.exitCode !== null) throw new Error(`The service did not start: ${output()}`);
     const url = `http://127.0.0.1:${port}`;

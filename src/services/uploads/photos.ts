@@ -17,6 +17,7 @@ const MOST_BYTES_HELD = 600e6;
 // The allocator keeps much of what decoding takes, so all but a small JPEG get a process, whose end gives it back.
 const MOST_PIXELS_HERE = 1e6;
 const MOST_PROCESSES = 4;
+const SHRINK_PROCESS = packagePath('dist', 'server', 'shrink-process.mjs');
 
 const here = new Semaphore(2);
 const elsewhere = new Semaphore(MOST_PROCESSES);
@@ -68,7 +69,7 @@ async function shrinkElsewhere(file: string, header: Metadata): Promise<Buffer> 
     // Any other picture may need all the memory that there is to spare, so it goes alone.
     const share = isPlainJpeg(header) ? 1 : MOST_PROCESSES;
     const options = { encoding: 'buffer', maxBuffer: 2 * LIMITS.fileBytes, timeout: 60_000 } as const;
-    const run = () => promisify(execFile)(process.execPath, [packagePath('dist', 'shrink-process.js'), file], options);
+    const run = () => promisify(execFile)(process.execPath, [SHRINK_PROCESS, file], options);
     const { stdout } = await elsewhere
         .runExclusive(run, share)
         .catch((error) => Promise.reject(error.code === UNREADABLE ? damaged() : error));
