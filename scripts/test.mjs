@@ -24,7 +24,8 @@ const SUITES = {
         // The bytecode compiler has no build for Linux on Arm.
         const flags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
         return run('expo', ['export', '-p', 'ios', '-p', 'android', '--output-dir', 'dist/phones', ...flags], {
-            cwd: 'mobile'
+            cwd: 'mobile',
+            whenIdle: true
         });
     },
     browser() {
@@ -33,12 +34,18 @@ const SUITES = {
     }
 };
 
+async function runInTurn(names) {
+    for (const name of names) {
+        console.log(`\n== ${name} ==`);
+        await SUITES[name]();
+    }
+}
+
 const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
 if (!chosen.every((name) => name in SUITES)) throw new Error(`Choose from: ${Object.keys(SUITES).join(', ')}`);
 await install();
 await build();
-for (const name of chosen) {
-    console.log(`\n== ${name} ==`);
-    await SUITES[name]();
-}
+// The bundles are made in the time that the other suites spend waiting for servers.
+const isBundles = (name) => name === 'bundles';
+await Promise.all([runInTurn(chosen.filter(isBundles)), runInTurn(chosen.filter((name) => !isBundles(name)))]);
 console.log(['', ...skipped, 'Every suite that ran has passed.'].join('\n'));

@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { constants, setPriority } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -11,8 +12,8 @@ export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
 const PATH = join(ROOT, 'node_modules', '.bin') + delimiter + process.env.PATH;
 
-/** Runs a program in the project, and rejects if it fails. */
-export async function run(program, args, { env, cwd = '.' } = {}) {
+/** Runs a program in the project, and rejects if it fails. `whenIdle` gives it only the time that others leave. */
+export async function run(program, args, { env, cwd = '.', whenIdle = false } = {}) {
     const child = spawn(program, args, {
         cwd: join(ROOT, cwd),
         stdio: 'inherit',
@@ -20,7 +21,11 @@ export async function run(program, args, { env, cwd = '.' } = {}) {
         shell: process.platform === 'win32',
         env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', PATH, ...env }
     });
-    const [code] = await once(child, 'exit');
+    if (whenIdle) child.once('spawn', () => setPriority(child.pid, constants.priority.PRIORITY_LOW));
+    // Another program's failure may end the script first.
+    const stop = () => child.kill();
+    process.once('exit', stop);
+    const [code] = await once(child, 'exit').finally(() => process.off('exit', stop));
     if (code !== 0) throw new Error(`${program} ${args.join(' ')} failed`);
 }
 
