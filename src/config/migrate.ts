@@ -5,6 +5,8 @@ import type { Database } from './database';
 import { MARKETPLACE_SCHEMA } from './migrations/001-marketplace';
 import * as search from './migrations/002-search';
 import { PRICE_CLASS_INDEXES } from './migrations/003-price-classes';
+import { LEAVING_SALE } from './migrations/004-leaving-sale';
+import { ROW_RULES } from './migrations/005-row-rules';
 import { SetupError } from './setup-error';
 
 /** A migration made of SQL statements, which blank lines separate. */
@@ -17,7 +19,9 @@ export const sqlMigration = (script: string): Migration => ({
 export const MIGRATIONS = {
     '001-marketplace': sqlMigration(MARKETPLACE_SCHEMA),
     '002-search': search,
-    '003-price-classes': sqlMigration(PRICE_CLASS_INDEXES)
+    '003-price-classes': sqlMigration(PRICE_CLASS_INDEXES),
+    '004-leaving-sale': sqlMigration(LEAVING_SALE),
+    '005-row-rules': sqlMigration(ROW_RULES)
 };
 
 /** Kysely takes an advisory lock for this, so several processes can start at once. */

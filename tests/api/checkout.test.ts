@@ -1,3 +1,5 @@
+import { workCharge } from '../../src/services/checkout';
+import { latestCharge } from '../../src/services/ledger';
 import { escrowDesk } from '../support/escrow-desk';
 
 const desk = escrowDesk();
@@ -55,6 +57,28 @@ describe('paying', () => {
         expect(replies.map(({ body }) => body.status)).toEqual(Array(3).fill('paid_in_escrow'));
         expect(await moved(order)).toEqual(['charge 12500']);
         expect(await stock(listing)).toEqual({ quantity: 0, reserved: 0, status: 'sold_out' });
+    });
+
+    test('a slow process that hears of a success after another has settled it changes nothing', async () => {
+        const { ctx } = desk.server;
+        const sale = await desk.market.order('paid_in_escrow');
+        await workCharge(ctx, { ...(await latestCharge(ctx, sale.order.id)), attempts: 2 });
+        expect((await read(sale)).timeline.map(({ step }) => step)).toEqual(['pay']);
+        expect(await moved(sale.order)).toEqual(['charge 12500']);
+    });
+
+    test('a declined charge cannot pay for an order that is waiting for a later one', async () => {
+        const { ctx } = desk.server;
+        const sale = await unpaid();
+        await pay(sale.buyer, sale.order, 'sandbox_declined');
+        const declined = await latestCharge(ctx, sale.order.id);
+        await pay(sale.buyer, sale.order, 'sandbox_action');
+
+        const gateway = { charge: async () => ({ status: 'succeeded', reference: 'mistaken' }) };
+        await expect(workCharge({ ...ctx, gateway }, declined)).rejects.toMatchObject({
+            constraint: 'one_live_instruction'
+        });
+        expect(await read(sale)).toMatchObject({ status: 'pending_payment', payment: { state: 'action_required' } });
     });
 
     test('a decline frees the part, and another card can be tried', async () => {

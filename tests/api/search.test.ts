@@ -1,6 +1,5 @@
 import fc from 'fast-check';
-import { transact } from '../../src/services/kernel';
-import { maintainSearch, unindexListings } from '../../src/services/search';
+import { maintainSearch } from '../../src/services/search';
 import { currentSample } from '../../src/services/search/sample';
 import { generatedListing } from '../bench/search/catalogue';
 import { addListings } from '../bench/search/load';
@@ -11,10 +10,7 @@ beforeAll(async () => void (market = await openSearchMarket()), 60_000);
 afterAll(() => market.close());
 
 const withdraw = ({ id }) =>
-    transact(market.ctx, async (tx) => {
-        await tx.db.updateTable('listings').set({ status: 'paused' }).where('id', '=', id).execute();
-        await unindexListings(tx, [id]);
-    });
+    market.ctx.db.updateTable('listings').set({ status: 'paused' }).where('id', '=', id).execute();
 
 describe('typos', () => {
     test('are corrected towards a word from the moment it is listed until it is gone', async () => {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { endSessions, type Account } from '../accounts';
 import type { Tx } from '../kernel';
-import { forgetSavedSearches, unindexListings } from '../search';
+import { forgetSavedSearches } from '../search';
 
 const REMOVED = 'Removed when an account was deleted.';
 
@@ -19,7 +19,6 @@ async function eraseListings(tx: Tx, userId: string): Promise<void> {
         .forUpdate()
         .execute();
     const ids = listings.map(({ id }) => id);
-    await unindexListings(tx, ids);
     await tx.db
         .deleteFrom('notifications')
         .where(sql<boolean>`listing_id = any(${ids})`)

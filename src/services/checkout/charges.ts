@@ -1,7 +1,15 @@
 import { hoursAfter } from '@vintage-parts/contract';
 import { withOrder } from '../escrow';
 import { writeTogether, type Context, type Tx } from '../kernel';
-import { askGateway, ledgerEntries, recordAnswer, returnToBuyer, type Answer, type Instruction } from '../ledger';
+import {
+    askGateway,
+    ledgerEntries,
+    markSucceeded,
+    recordAnswer,
+    returnToBuyer,
+    type Answer,
+    type Instruction
+} from '../ledger';
 import { freeReservation } from '../listings';
 import { notify } from '../notifications';
 import { lateChargeNotice, saveOrder, takeStep, type OrderRow } from '../orders';
@@ -18,17 +26,22 @@ async function refundLateCharge(tx: Tx, cancelled: OrderRow, payment_ref: string
 }
 
 async function applyAnswer(tx: Tx, order: OrderRow, charge: Instruction, given: Answer): Promise<OrderRow> {
-    const awaited = order.status === 'pending_payment';
+    // An order holds its reservation exactly as long as it waits for an unsettled charge.
+    if (order.reserving && given.status === 'succeeded') {
+        return takeStep(tx, order, 'pay', {
+            actorId: order.buyer_id,
+            changes: { payment_ref: given.reference },
+            writes: [markSucceeded(charge, given.reference)]
+        });
+    }
+
     const givenUp = given.status === 'absent' && hoursAfter(charge.created_at, WATCH_HOURS) < tx.now;
     const answer: Answer = givenUp ? { status: 'failed', reason: 'It never reached the payment service.' } : given;
-    if (!(await recordAnswer(tx, charge, answer, awaited ? 3 : 3600))) return order;
+    if (!(await recordAnswer(tx, charge, answer, order.reserving ? 3 : 3600))) return order;
 
-    if (answer.status === 'succeeded') {
-        if (!awaited) return refundLateCharge(tx, order, answer.reference);
-        return takeStep(tx, order, 'pay', { actorId: order.buyer_id, changes: { payment_ref: answer.reference } });
-    }
+    if (answer.status === 'succeeded') return refundLateCharge(tx, order, answer.reference);
     if (answer.status === 'failed' && order.reserving) {
-        await freeReservation(tx, order);
+        await writeTogether(tx, [freeReservation(order)]);
         return saveOrder(tx, order, { reserving: false });
     }
     return order;

@@ -101,6 +101,13 @@ export async function askGateway(
     }
 }
 
+const SETTLED = { due_at: null, action_url: null, target: null, leased: false };
+const success = (reference: string) => ({ ...SETTLED, status: 'succeeded', reference }) as const;
+
+/** For an instruction known to be unsettled. The database refuses it if the order has another live one of its kind. */
+export const markSucceeded = ({ id }: Instruction, reference: string): Write =>
+    updateRow('gateway_instructions', { id }, success(reference));
+
 /** Saves the answer and ends the lease. False if another process has settled the instruction already. */
 export async function recordAnswer(
     tx: Tx,
@@ -108,14 +115,13 @@ export async function recordAnswer(
     answer: Answer,
     maxWaitSeconds: number
 ): Promise<boolean> {
-    const settled = { due_at: null, action_url: null, target: null };
     // A declined charge is the buyer's to try again. A refund or payout that fails needs a person.
     const failed = instruction.kind === 'charge' ? 'failed' : 'needs_operator';
     const changes =
         answer.status === 'succeeded'
-            ? { ...settled, status: answer.status, reference: answer.reference }
+            ? success(answer.reference)
             : answer.status === 'failed'
-              ? ({ ...settled, status: failed, failure: answer.reason } as const)
+              ? ({ ...SETTLED, status: failed, failure: answer.reason } as const)
               : {
                     due_at: retryTime(tx.now, instruction.attempts, maxWaitSeconds),
                     action_url: answer.status === 'pending' ? (answer.actionUrl ?? null) : undefined

@@ -13,7 +13,6 @@ import {
 import { lockAccount } from '../accounts';
 import { assertValid, notFound, Refusal, transact, type Context, type Tx } from '../kernel';
 import { offeredCurrencies } from '../rates';
-import { unindexListings } from '../search';
 import { assertApprovedSeller } from '../sellers';
 import { attachUploads } from '../uploads';
 import { lockListing, saveListing, statusAfter, toListing, type ListingRow, type LockedListing } from './store';
@@ -125,7 +124,6 @@ export function deleteListing(ctx: Context, sellerId: string, id: string): Promi
                 'A buyer is paying for this part right now. Pause it, or try again shortly.'
             );
         }
-        await unindexListings(tx, [id]);
         await tx.db.deleteFrom('listings').where('id', '=', id).execute();
     });
 }

@@ -1,10 +1,9 @@
-import { LISTING_STEPS, type Amounts, type ListingStep } from '@vintage-parts/contract';
+import { LISTING_STEPS, type Amounts } from '@vintage-parts/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../config/database';
 import { fixedQuery } from '../../config/fixed-query';
 import type { Row } from '../../config/tables';
-import { Refusal, type Tx } from '../kernel';
-import { unindexListings } from '../search';
+import { Refusal, type Tx, type Write } from '../kernel';
 
 type Purchase = Pick<Amounts, 'qty' | 'item_cents' | 'currency'> & { listing_id: string };
 type Offer = Pick<Row<'listings'>, 'status' | 'quantity' | 'price_cents' | 'currency'>;
@@ -18,10 +17,10 @@ export function assertOnSale(listing: Offer | undefined, purchase: Omit<Purchase
     }
 }
 
-const listingOf = (db: Database, { listing_id }: Purchase) => db.updateTable('listings').where('id', '=', listing_id);
-
 const reserve = fixedQuery((db: Database, purchase: Purchase) =>
-    listingOf(db, purchase)
+    db
+        .updateTable('listings')
+        .where('id', '=', purchase.listing_id)
         .set((eb) => ({ reserved: eb('reserved', '+', purchase.qty) }))
         .where(sql<boolean>`quantity - reserved >= ${purchase.qty}`)
         .returning(['status', 'quantity', 'price_cents', 'currency'])
@@ -39,36 +38,25 @@ export async function reserveStock(tx: Tx, purchase: Purchase): Promise<boolean>
     return reserved !== undefined;
 }
 
-export async function freeReservation(tx: Tx, purchase: Purchase): Promise<void> {
-    await listingOf(tx.db, purchase)
-        .set((eb) => ({ reserved: eb('reserved', '-', purchase.qty) }))
-        .execute();
-}
+export const freeReservation =
+    ({ listing_id, qty }: Purchase): Write =>
+    (bind) =>
+        `update listings set reserved = reserved - ${bind(qty)} where id = ${bind(listing_id)}`;
 
-/** The status after this step, for a listing that allows it and meets the condition. */
-const statusIf = (step: ListingStep, condition = sql`true`) =>
-    sql<
-        Offer['status']
-    >`case when ${condition} and status = any(${LISTING_STEPS[step].from}) then ${LISTING_STEPS[step].to} else status end`;
+export const sellReservedStock =
+    ({ listing_id, qty }: Purchase): Write =>
+    (bind) => {
+        const [units, { from, to }] = [bind(qty), LISTING_STEPS.sell_out];
+        return `update listings set quantity = quantity - ${units}, reserved = reserved - ${units},
+            status = case when quantity = ${units} and status = any(${bind(from)}) then ${bind(to)} else status end
+            where id = ${bind(listing_id)}`;
+    };
 
-const sell = fixedQuery((db: Database, purchase: Purchase) =>
-    listingOf(db, purchase)
-        .set((eb) => ({
-            quantity: eb('quantity', '-', purchase.qty),
-            reserved: eb('reserved', '-', purchase.qty),
-            status: statusIf('sell_out', sql`quantity = ${purchase.qty}`)
-        }))
-        .returning('quantity')
-);
-
-export async function sellReservedStock(tx: Tx, purchase: Purchase): Promise<void> {
-    const [left] = await sell(tx.db, purchase);
-    if (!left) throw new Error('A listing with reserved stock has gone.');
-    if (!left.quantity) await unindexListings(tx, [purchase.listing_id]);
-}
-
-export async function returnStock(tx: Tx, purchase: Purchase): Promise<void> {
-    await listingOf(tx.db, purchase)
-        .set((eb) => ({ quantity: eb('quantity', '+', purchase.qty), status: statusIf('return_stock') }))
-        .execute();
-}
+export const returnStock =
+    ({ listing_id, qty }: Purchase): Write =>
+    (bind) => {
+        const { from, to } = LISTING_STEPS.return_stock;
+        return `update listings set quantity = quantity + ${bind(qty)},
+            status = case when status = any(${bind(from)}) then ${bind(to)} else status end
+            where id = ${bind(listing_id)}`;
+    };

@@ -13,7 +13,7 @@ import { sql, type Updateable } from 'kysely';
 import type { Row, Tables } from '../../config/tables';
 import { lockUser, type Account } from '../accounts';
 import { notFound, Refusal, type Reader, type Tx } from '../kernel';
-import { indexListing, unindexListings, type SearchableListing } from '../search';
+import { indexListing, type SearchableListing } from '../search';
 import { storedFiles } from '../uploads';
 
 export type ListingRow = Omit<Row<'listings'>, 'seq'> & { photo_paths: string[] };
@@ -73,7 +73,7 @@ export const statusAfter = (from: ListingStatus, ...steps: ListingStep[]): Listi
         );
     }, from);
 
-/** Writes changes to a locked listing, and keeps the search index in step with it. */
+/** Writes changes to a locked listing, and indexes it if it is active. If not, a trigger takes it out of search. */
 export async function saveListing(
     tx: Tx,
     { listing, seller }: LockedListing,
@@ -87,6 +87,5 @@ export async function saveListing(
         .returning(photoPaths.as('photo_paths'))
         .executeTakeFirstOrThrow();
     if (saved.status === 'active') await indexListing(tx, searchable(saved, seller.seller_country));
-    else if (listing.status === 'active') await unindexListings(tx, [listing.id]);
     return saved;
 }

@@ -2,7 +2,7 @@ import { contentOf, LISTING_STEPS, type ListingStep } from '@vintage-parts/contr
 import { sql } from 'kysely';
 import type { Tx } from '../kernel';
 import { notify } from '../notifications';
-import { announceListing, unindexListings } from '../search';
+import { announceListing } from '../search';
 import { saveListing, searchable, statusAfter, type ListingRow, type LockedListing } from './store';
 
 const tellSeller = (tx: Tx, { id, seller_id }: ListingRow, title: string, body: string, email = false) =>
@@ -45,7 +45,7 @@ export async function rejectListing(tx: Tx, locked: LockedListing, reason: strin
 /** Takes a revoked seller's listings off sale and out of the queue. */
 export async function rejectAllListings(tx: Tx, sellerId: string, reason: string): Promise<void> {
     const { from, to } = LISTING_STEPS.reject;
-    const rejected = await tx.db
+    await tx.db
         .updateTable('listings')
         .set((eb) => ({
             status: to,
@@ -56,10 +56,5 @@ export async function rejectAllListings(tx: Tx, sellerId: string, reason: string
         }))
         .where('seller_id', '=', sellerId)
         .where('status', 'in', from)
-        .returning('id')
         .execute();
-    await unindexListings(
-        tx,
-        rejected.map(({ id }) => id)
-    );
 }

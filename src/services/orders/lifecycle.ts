@@ -22,17 +22,18 @@ export function assertStep(order: OrderRow, step: OrderStep): void {
     if (reason) throw new Refusal('wrong_state', reason);
 }
 
-/** A step's changes to the order, and the ledger entries and gateway instructions that go with them. */
+/** A step's changes to the order, and those to the listing and the ledger that go with them. */
 interface Settlement {
     changes?: OrderChanges;
+    stock?: Write[];
     money?: Write[];
 }
 
-async function takePayment(tx: Tx, order: OrderRow): Promise<Settlement> {
-    await sellReservedStock(tx, order);
+function takePayment(tx: Tx, order: OrderRow): Settlement {
     const escrow_deadline = hoursAfter(tx.now, ORDER_HOURS.inEscrow);
     return {
         changes: { escrow: 'held', reserving: false, paid_at: tx.now, escrow_deadline },
+        stock: [sellReservedStock(order)],
         money: [ledgerEntries(tx, order, ['charge'])]
     };
 }
@@ -41,13 +42,12 @@ const refund = (tx: Tx, order: OrderRow): Settlement =>
     order.escrow === 'held' ? { changes: { escrow: 'returned' }, money: returnToBuyer(tx, order) } : {};
 
 async function cancel(tx: Tx, order: OrderRow): Promise<Settlement> {
-    if (order.reserving) await freeReservation(tx, order);
-    if (order.escrow === 'held') await returnStock(tx, order);
+    if (order.reserving) return { changes: { reserving: false }, stock: [freeReservation(order)] };
+    if (order.escrow !== 'held') return {};
     if (order.status === 'check_submitted') {
         await tx.db.updateTable('shipment_checks').set({ due_at: null }).where('order_id', '=', order.id).execute();
     }
-    const { changes, money } = refund(tx, order);
-    return { changes: { ...changes, reserving: false }, money };
+    return { ...refund(tx, order), stock: [returnStock(order)] };
 }
 
 const complete = (tx: Tx, order: OrderRow): Settlement =>
@@ -79,13 +79,15 @@ export interface StepDetails {
     /** A reviewer's reason, which the notifications quote. */
     reason?: string | null;
     changes?: OrderChanges;
+    /** Whatever else is saved with the step. */
+    writes?: Write[];
 }
 
 /** The only way that an order's status changes. Its money, stock, history and notifications commit with it. */
 export async function takeStep(tx: Tx, order: OrderRow, step: OrderStep, details: StepDetails = {}): Promise<OrderRow> {
     assertStep(order, step);
     const status = ORDER_STEPS[step].to ?? order.status;
-    const { changes, money = [] } = await settle(tx, order, step);
+    const { changes, stock = [], money = [] } = await settle(tx, order, step);
     const { changed, write } = changeOrder(order, {
         ...details.changes,
         ...changes,
@@ -96,6 +98,6 @@ export async function takeStep(tx: Tx, order: OrderRow, step: OrderStep, details
         { order_id: order.id, step, status, actor_id: details.actorId, at: details.at ?? tx.now }
     ]);
     const notices = noticeWrites(tx, await stepNotices(tx, changed, step, details));
-    await writeTogether(tx, [write, ...money, history, ...notices]);
+    await writeTogether(tx, [write, ...stock, ...money, history, ...notices, ...(details.writes ?? [])]);
     return changed;
 }

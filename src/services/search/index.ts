@@ -1,5 +1,5 @@
 export { announceListing, notifySavedSearches } from './announcements';
-export { indexListing, indexListings, unindexListings, type SearchableListing } from './lifecycle';
+export { indexListing, indexListings, type SearchableListing } from './lifecycle';
 export { searchListings } from './query';
 export { rebuildStaleRows } from './rebuild';
 export { maintainSearch } from './sample';

@@ -61,11 +61,3 @@ export async function indexListings(
 
 /** Touches no row but the listing's own, so it never waits for another listing's transaction. */
 export const indexListing = (tx: Tx, listing: SearchableListing): Promise<void> => indexListings(tx, [listing]);
-
-export async function unindexListings({ db }: Tx, ids: string[]): Promise<void> {
-    if (!ids.length) return;
-    await db
-        .deleteFrom('search_index')
-        .where('listing_id', '=', sql<string>`any(${ids}::uuid[])`)
-        .execute();
-}
