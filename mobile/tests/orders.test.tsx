@@ -47,6 +47,20 @@ test('Acceptance check 11: Sold-out race', async () => {
     await waitFor(async () => expect((await stage.order(buyer, order)).status).toBe('cancelled'));
 });
 
+test('checkout asks for an address only once it knows that none is chosen', async () => {
+    const { buyer, listing } = await stage.partOnSale();
+    let sendAddresses;
+    const held = new Promise((resolve) => (sendAddresses = resolve));
+    network.intercept = (url, send) => (url.includes('/addresses') ? held.then(send) : send());
+    await openAs(buyer, `/checkout/${listing.id}`);
+    await sees('Deliver to');
+    await seesNo('Save an address to see the total.');
+
+    sendAddresses();
+    await tap('Add an address');
+    await sees('Save an address to see the total.');
+});
+
 describe('paying', () => {
     test('the gateway’s own page opens, and a restart returns to the payment', async () => {
         const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);

@@ -22,7 +22,7 @@ interface Options {
 /** The buyer's choices, the binding quotes for them, and the order made from the chosen quote. */
 export function useCheckout({ listing, reloadListing, onPlaced }: Options) {
     const [wanted, setQty] = useState(1);
-    const [address, setAddress] = useState<Address>();
+    const [address, setAddress] = useState<Address | null>();
     const [carrier, setCarrier] = useState<string>();
     // A quote makes one order, so each use of one starts a new round of them.
     const [round, setRound] = useState(0);

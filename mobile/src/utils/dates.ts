@@ -2,9 +2,7 @@ import type { Timestamp } from '@vintage-parts/contract';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { parseISO } from 'date-fns/parseISO';
-
-/** A date that is split over two lines is easy to misread. */
-const unbroken = (date: string) => date.replaceAll(' ', '\u00a0');
+import { unbroken } from './text';
 
 /** "6 Jan 2027", in the device's time zone. */
 export const formatDate = (time: Timestamp) => unbroken(format(time, 'd MMM yyyy'));

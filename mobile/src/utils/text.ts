@@ -16,14 +16,20 @@ export const counted = (count: number, one: string, many = `${one}s`) => `${coun
 export const joined = (parts: (string | null | undefined | false)[], separator = ' · ') =>
     parts.filter(Boolean).join(separator);
 
+/** Keeps a date or a name on one line, where splitting it would make it easy to misread. */
+export const unbroken = (text: string) => text.replaceAll(' ', '\u00a0');
+
+/** Keeps each range in the text, such as 1969–1975, on one line. */
+export const withUnbrokenRanges = (text: string) => text.replaceAll('–', '–\u2060');
+
 export const formatYears = (from: number | null, to: number | null) =>
     from === to ? String(from ?? '') : `${from ?? ''}–${to ?? ''}`;
 
 type Motorcycle = Pick<Fitment, 'make' | 'model'> & { year_from: number | null; year_to: number | null };
 
-/** "Honda CB750, 1969–1975". A word joiner keeps the years on one line. */
+/** "Honda CB750, 1969–1975". */
 export const formatFitment = ({ make, model, year_from, year_to }: Motorcycle) =>
-    joined([joined([make, model], ' '), formatYears(year_from, year_to).replace('–', '–\u2060')], ', ');
+    joined([joined([make, model], ' '), withUnbrokenRanges(formatYears(year_from, year_to))], ', ');
 
 /** An address on one line, without the name. */
 export const formatAddress = ({ line1, line2, city, region, postcode, country }: PostalAddress) =>

@@ -11,16 +11,17 @@ import { AddressFields } from './AddressFields';
 
 interface Props {
     label: string;
-    value: Address | undefined;
-    /** Undefined while a new address is being typed, so that nothing is sent to the old one by mistake. */
-    onChange(address: Address | undefined): void;
+    /** Undefined until the addresses have loaded. */
+    value: Address | null | undefined;
+    /** Null while a new address is being typed, so that nothing is sent to the old one by mistake. */
+    onChange(address: Address | null): void;
 }
 
 /** The user's addresses, with the first one chosen. It shows the form when there are none, or to add another. */
 export function AddressPicker({ label, value, onChange }: Props) {
     const saved = useResource('addresses', async () => (await addresses.list()).items);
     const [adding, setAdding] = useState(false);
-    const chosen = adding ? undefined : (saved.data?.find(({ id }) => id === value?.id) ?? saved.data?.[0]);
+    const chosen = adding ? null : (saved.data?.find(({ id }) => id === value?.id) ?? saved.data?.[0] ?? null);
 
     const notify = useLatest(onChange);
     const changed = saved.data !== undefined && JSON.stringify(chosen) !== JSON.stringify(value);

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE, type Tone } from '../../constants/theme';
@@ -70,9 +71,12 @@ export function Pending({
     resource: Refreshable;
     cards?: number;
 }) {
+    const navigation = useNavigation();
     if (!error) return <Skeleton cards={cards} />;
-    if (!error.retryable)
-        return <EmptyState icon="help" tone="neutral" title="Not available" message={error.message} />;
+    if (!error.retryable) {
+        const back = navigation.canGoBack() && { label: 'Back', onPress: navigation.goBack };
+        return <EmptyState icon="help" tone="neutral" title="Not available" message={error.message} action={back} />;
+    }
     const offline = error.code === 'offline';
     return (
         <EmptyState

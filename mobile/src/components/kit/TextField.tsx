@@ -1,5 +1,5 @@
 import { useState, type ComponentType } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { RADIUS, SIZE, SPACE, TYPE } from '../../constants/theme';
 import { makeStyles, useColors } from '../../hooks/useTheme';
 import { IconButton } from './Button';
@@ -10,6 +10,8 @@ const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 const KINDS = {
     text: {},
+    // One long line that wraps, so that all of it can be read.
+    headline: { multiline: true, submitBehavior: 'blurAndSubmit' },
     name: { autoCapitalize: 'words', autoCorrect: false },
     code: { autoCapitalize: 'characters', autoCorrect: false },
     email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },
@@ -18,6 +20,9 @@ const KINDS = {
     whole: { inputMode: 'numeric' },
     decimal: { inputMode: 'decimal' }
 } satisfies Record<string, TextInputProps>;
+
+/** A browser's field does not grow by itself, so it gets the lines that the narrowest phone would need. */
+const linesFor = (text: string) => Platform.select({ web: 1 + Math.floor(text.length / 26) });
 
 interface Props extends FieldProps, Omit<TextInputProps, 'onChange' | 'onChangeText' | 'style'> {
     value: string;
@@ -52,6 +57,7 @@ export function TextField({
                     aria-label={label}
                     placeholderTextColor={useColors().muted}
                     secureTextEntry={kind === 'password' && !revealed}
+                    numberOfLines={kind === 'headline' ? linesFor(input.value) : undefined}
                     {...KINDS[kind]}
                     {...input}
                     onChangeText={onChange}

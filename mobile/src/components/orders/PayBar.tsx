@@ -16,7 +16,9 @@ export function PayBar({ checkout: { address, quote, updating, place } }: { chec
                 amount={quote && formatMoney(quote.total_cents, quote.currency)}
                 note={about ?? 'with shipping and fee'}
                 obstacle={
-                    online ? !address && 'Save an address to see the total.' : 'You cannot pay while you are offline.'
+                    online
+                        ? address === null && 'Save an address to see the total.'
+                        : 'You cannot pay while you are offline.'
                 }
                 action={{
                     label: 'Pay',

@@ -9,7 +9,7 @@ import {
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { SIZE, SPACE } from '../../constants/theme';
-import { formatYears, joined } from '../../utils/text';
+import { formatYears, joined, unbroken } from '../../utils/text';
 import { Card, Column, Inline, Photo, Text } from '../kit';
 
 interface Props {
@@ -58,7 +58,7 @@ export const ResultCard = memo(function ResultCard({ card, rates, ownCurrency, o
                         )}
                     </Inline>
                     <Text variant="caption" color="muted" numberOfLines={2}>
-                        {joined([condition, country])}
+                        {joined([condition, unbroken(country)])}
                     </Text>
                 </Column>
             </Column>

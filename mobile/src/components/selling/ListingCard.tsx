@@ -2,7 +2,7 @@ import { APPROVED_STATUSES, formatMoney, LISTING_STATUS_LABELS, type Listing } f
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useUnsavedListing } from '../../hooks/useUnsavedListing';
-import { joined } from '../../utils/text';
+import { joined, unbroken } from '../../utils/text';
 import { Card, Column, IconButton, Inline, Photo, StatusChip, Text, Touch } from '../kit';
 import { ListingStatusChip } from './ListingStatusChip';
 
@@ -13,7 +13,10 @@ export function ListingCard({ listing, onOpen, onMore }: { listing: Listing; onO
     const [unsaved] = useUnsavedListing(listing.id);
     const title = titleOf(listing);
     const price = price_cents && currency ? formatMoney(price_cents, currency) : 'No price yet';
-    const summary = joined([price, APPROVED_STATUSES.includes(status) && Boolean(quantity) && `${quantity} in stock`]);
+    const summary = joined([
+        price,
+        APPROVED_STATUSES.includes(status) && Boolean(quantity) && unbroken(`${quantity} in stock`)
+    ]);
     const reason = status === 'rejected' && reject_reason;
     return (
         <Card gap="none" style={styles.card}>

@@ -42,7 +42,12 @@ export function ListingFields({ editor: { form, photos } }: { editor: ListingEdi
                 />
             </FormStep>
             <FormStep number={2} title="The part" advice="Leave out phone numbers, email addresses and links.">
-                <TextField label="Title" hint="What it is, as a buyer would search for it." {...field('title')} />
+                <TextField
+                    label="Title"
+                    kind="headline"
+                    hint="What it is, as a buyer would search for it."
+                    {...field('title')}
+                />
                 <Picker label="Category" options={CATEGORIES} {...field('category')} />
                 <ChipChoice label="Condition" options={CONDITIONS} {...field('condition')} />
                 <TextField label="Part number" optional kind="code" {...field('part_number')} />

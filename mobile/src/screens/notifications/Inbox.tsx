@@ -1,4 +1,4 @@
-import type { NotificationKind } from '@vintage-parts/contract';
+import type { Notification, NotificationKind } from '@vintage-parts/contract';
 import { useEffect, useState } from 'react';
 import { Card, Column, Icon, Inline, List, StatusChip, Text, type IconName } from '../../components/kit';
 import { useOpenMessage } from '../../hooks/useNotifier';
@@ -16,6 +16,20 @@ const ICONS: Record<NotificationKind, IconName> = {
     seller_update: 'storefront-outline',
     review_needed: 'shield-checkmark-outline'
 };
+
+/** News of a part gives its title on a line of its own, which is set back so that the news stands out. */
+function Body({ notification: { kind, body } }: { notification: Notification }) {
+    const [part, ...news] = body.split('\n');
+    if (!news.length || kind === 'seller_update') return <Text variant="small">{body}</Text>;
+    return (
+        <>
+            <Text variant="small" color="muted" numberOfLines={2}>
+                {part}
+            </Text>
+            <Text variant="small">{news.join('\n')}</Text>
+        </>
+    );
+}
 
 export function Inbox() {
     const open = useOpenMessage();
@@ -57,7 +71,7 @@ export function Inbox() {
                         <Icon name={ICONS[item.kind]} color={item.kind === 'escrow_deadline' ? 'warning' : 'brand'} />
                         <Column gap="xs" grow>
                             <Text variant="strong">{item.title}</Text>
-                            <Text variant="small">{item.body}</Text>
+                            <Body notification={item} />
                             <Inline spread>
                                 <Text variant="caption" color="muted">
                                     {formatDateTime(item.created_at)}

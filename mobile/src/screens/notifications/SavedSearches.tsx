@@ -8,6 +8,7 @@ import { useFilters } from '../../hooks/useSearch';
 import { savedSearches } from '../../services/catalogue';
 import { formatDate } from '../../utils/dates';
 import { describeSearch } from '../../utils/filters';
+import { withUnbrokenRanges } from '../../utils/text';
 
 export function SavedSearches() {
     const navigation = useNavigation();
@@ -39,7 +40,7 @@ export function SavedSearches() {
                     <Inline>
                         <Column grow>
                             <Row
-                                title={describeSearch(filters)}
+                                title={withUnbrokenRanges(describeSearch(filters))}
                                 detail={`Saved ${formatDate(created_at)}`}
                                 onPress={() => run(filters)}
                             />

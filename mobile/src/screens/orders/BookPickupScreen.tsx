@@ -14,7 +14,7 @@ export function BookPickupScreen({ route }: ScreenProps<'BookPickup'>) {
 }
 
 function PickupForm({ order, onDone }: TaskProps) {
-    const [address, setAddress] = useState<Address>();
+    const [address, setAddress] = useState<Address | null>();
     const form = useForm({
         initial: { date: '', address_id: '' },
         validate: ({ date, address_id }) =>
@@ -23,7 +23,7 @@ function PickupForm({ order, onDone }: TaskProps) {
     });
     const days = bookableDays(order).map((value) => ({ value, label: formatDay(value) }));
 
-    function chooseAddress(chosen: Address | undefined) {
+    function chooseAddress(chosen: Address | null) {
         setAddress(chosen);
         form.set({ address_id: chosen?.id ?? '' });
     }
