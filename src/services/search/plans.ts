@@ -14,7 +14,8 @@ function cheapestGather(trial: Trial, until?: number): { step: Gather; cost: num
     const { search, sample, indexed, postings } = trial;
     const reach = reachOf(search, until);
     const { start, end } = placesWithin(sample, 'seq', reach.seq);
-    const share = until === undefined ? 1 : (end - start) / sample.size;
+    const bySeq = search.sort === 'newest' && until !== undefined;
+    const share = bySeq ? (end - start) / sample.size : 1;
     const everywhere = tally(trial, { min: 0, max: Infinity });
     const hasBounds = isBounded(reach.price);
     const inReach = hasBounds ? tally(trial, reach.price) : everywhere;
@@ -24,10 +25,12 @@ function cheapestGather(trial: Trial, until?: number): { step: Gather; cost: num
     for (const byClass of [false, true]) {
         for (const byPrice of [false, true]) {
             const scope = byClass ? inClasses : everywhere;
-            const [keys, window] = [indexed.length + Number(byPrice), byPrice ? inReach.listings : 0];
+            // A window is one more clause, whose list holds every listing in it.
+            const keys = indexed.length + Number(byPrice) + Number(bySeq);
+            const windows = Number(byPrice) * inReach.listings + Number(bySeq) * scope.listings;
             const work =
-                ((postings * scope.listings) / everywhere.listings + window) * COST.posting +
-                (byPrice ? Math.min(scope.rarest, window) : scope.rarest) * keys * COST.step +
+                ((postings * scope.listings) / everywhere.listings + windows) * COST.posting +
+                (byPrice ? Math.min(scope.rarest, inReach.listings) : scope.rarest) * keys * COST.step +
                 (byPrice ? inReach : scope).fetched * COST.row;
             const cost = work * share + Number(byClass) * COST.classes + Number(byPrice) * COST.window;
             if (cost < best.cost) best = { step: { method: 'gather', until, byClass, byPrice }, cost };
