@@ -15,13 +15,11 @@ export interface SearchableListing extends CompleteContent {
 
 /** Raise this when a row of the index is made differently. */
 const ROW_FORMAT = 1;
+const RULES_HASH = createHash('sha256').update(JSON.stringify([ROW_FORMAT, TERMS_VERSION]));
 
 /** Stands for all that goes into a row beside its listing: the rules, and the exchange rate of its currency. */
 export const indexVersion = (rate?: number): string =>
-    createHash('sha256')
-        .update(JSON.stringify([ROW_FORMAT, TERMS_VERSION, rate]))
-        .digest('base64url')
-        .slice(0, 7);
+    RULES_HASH.copy().update(String(rate)).digest('base64url').slice(0, 7);
 
 function cardOf(listing: SearchableListing): SearchCard {
     const { id, title, make, model, year_from, year_to, also_fits, part_number, category, condition } = listing;
