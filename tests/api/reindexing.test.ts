@@ -22,12 +22,16 @@ async function staleFor(ctx) {
 }
 
 test('a new exchange rate rebuilds the index, through a crash and from two processes, without losing a listing', async () => {
+    for (const currency of Object.keys(market.ctx.exchangeRates))
+        await market.list({ title: `Lever in ${currency}`, currency });
+    const everything = await market.titles({ limit: 100 });
     const crash = () => Promise.reject(new Error('Crash'));
     await expect(rebuildStaleRows(withDearerYen, crash, Infinity)).rejects.toThrow('Crash');
     expect(await market.titles(BY_PRICE)).toEqual(['Dynamo in yen', 'Dynamo in dollars']);
 
     await Promise.all([prepareCatalogue(withDearerYen), prepareCatalogue(withDearerYen)]);
     expect(await market.titles(BY_PRICE)).toEqual(['Dynamo in dollars', 'Dynamo in yen']);
+    expect(await market.titles({ limit: 100 })).toEqual(everything);
     expect(await staleFor(withDearerYen)).toEqual([]);
 });
 
